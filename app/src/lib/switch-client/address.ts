@@ -1,0 +1,89 @@
+import { API_PATH, DEFAULT_PORT } from '@light-timer/protocol';
+import { canonicalHost, isLocalHost } from './host';
+
+export type AddressError
+  = | 'empty'
+    | 'malformed'
+    /** Looks like an IPv4 address, but is short, out of range or has leading zeros. */
+    | 'badIp'
+    | 'badPort'
+    /** Has `user:password@` in it. */
+    | 'hasCredentials'
+    /** Plain http to a host outside the home: use the switch's IP address, or https. */
+    | 'notLocal'
+    /** Plain http to a local host in the internet field, which the user has not allowed. */
+    | 'httpNotAllowed';
+
+/** `url` is the base URL in its one saved form. */
+export type ParsedAddress = { ok: true; url: string } | { ok: false; error: AddressError };
+
+type Scheme = 'http' | 'https';
+
+const MAX_ADDRESS_LENGTH = 500;
+const DEFAULT_PORTS = { http: DEFAULT_PORT, https: 443 };
+const PARTS = /^(?:(https?):\/\/)?([^/?#]*)(\/[^?#]*)?(?:[?#].*)?$/i;
+/** What comes along when the address is copied from a browser or a `curl` line. */
+const PAGE_SUFFIX = new RegExp(`(?:${API_PATH}(?:/.*)?|/sim)?/*$`, 'i');
+
+function refuse(error: AddressError): ParsedAddress {
+  return { ok: false, error };
+}
+
+function splitPort(authority: string): [host: string, port: string | undefined] {
+  const isBareIpv6 = !authority.startsWith('[') && authority.split(':').length > 2;
+  if (isBareIpv6)
+    return [`[${authority}]`, undefined];
+  const match = /^(.*):([^:\]]*)$/.exec(authority);
+  return match ? [match[1]!, match[2]] : [authority, undefined];
+}
+
+function parse(typed: string, defaultScheme: Scheme): ParsedAddress {
+  if (typed.length > MAX_ADDRESS_LENGTH)
+    return refuse('malformed');
+  // Keyboards add a space after a dot or colon, and pasted text brings invisible marks.
+  const text = typed.normalize('NFKC').replace(/[\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g, '').trim().replace(/\s*([.:/])\s*/g, '$1');
+  if (text === '')
+    return refuse('empty');
+  const parts = PARTS.exec(text);
+  if (!parts || /[\s\\]/.test(text) || parts[3]?.startsWith('//') === true && parts[2]!.endsWith(':'))
+    return refuse('malformed');
+  if (parts[2]!.includes('@'))
+    return refuse('hasCredentials');
+
+  const scheme = (parts[1]?.toLowerCase() ?? defaultScheme) as Scheme;
+  const [typedHost, typedPort] = splitPort(parts[2]!);
+  const host = canonicalHost(typedHost);
+  if (host === null)
+    return refuse(/^[\d.,]+$/.test(typedHost) ? 'badIp' : 'malformed');
+  const port = typedPort === undefined ? DEFAULT_PORTS[scheme] : Number(typedPort);
+  if (!/^\d+$/.test(typedPort ?? '0') || port < 1 || port > 65_535)
+    return refuse('badPort');
+  if (scheme === 'http' && !isLocalHost(host))
+    return refuse('notLocal');
+
+  const path = new URL(`http://host${parts[3] ?? ''}`).pathname.replace(PAGE_SUFFIX, '').replace(/\/+$/, '');
+  const isImpliedPort = scheme === 'https' && port === DEFAULT_PORTS.https;
+  return { ok: true, url: `${scheme}://${host}${isImpliedPort ? '' : `:${port}`}${path}` };
+}
+
+export function isPlainHttp(url: string): boolean {
+  return url.startsWith('http:');
+}
+
+export function parseLocalAddress(typed: string): ParsedAddress {
+  return parse(typed, 'http');
+}
+
+/** The field is optional, so `empty` is the caller's to accept. */
+export function parseRemoteAddress(typed: string, allowHttp: boolean): ParsedAddress {
+  const parsed = parse(typed, 'https');
+  return parsed.ok && isPlainHttp(parsed.url) && !allowHttp ? refuse('httpNotAllowed') : parsed;
+}
+
+/** A saved address as people would type it into that field. Parsing it gives the same address. */
+export function displayAddress(url: string, field: 'local' | 'remote' = 'local'): string {
+  if (!isPlainHttp(url))
+    return url;
+  const short = url.replace(new RegExp(`^(http://[^/]+):${DEFAULT_PORT}(?=/|$)`), '$1');
+  return field === 'local' ? short.slice('http://'.length) : short;
+}

@@ -1,0 +1,29 @@
+export type Failure
+  /** Nothing answered in time. */
+  = | { kind: 'unreachable' }
+    | { kind: 'wrongPassword' }
+    /** The phone has no password that it may send to this switch. */
+    | { kind: 'needsPassword' }
+    /** Another switch answers at the address. */
+    | { kind: 'wrongSwitch' }
+    /** The local and the internet address lead to two different switches. */
+    | { kind: 'differentSwitches' }
+    /** The switch is in the list already, under `name`. */
+    | { kind: 'alreadyAdded'; name: string }
+    /** The answer is not a switch's: a router's page, or cut JSON. */
+    | { kind: 'notOurs' }
+    /** The switch speaks another version of the protocol. */
+    | { kind: 'incompatible' }
+    /** The switch said no, in words fit to show. */
+    | { kind: 'refused'; code: string; message: string }
+    /** The phone could not store the change, so it was not made. */
+    | { kind: 'phoneStorage' }
+    /** The input breaks a rule that the form checks, or names something that has been deleted. */
+    | { kind: 'invalid' };
+
+export type Failed = { ok: false; failure: Failure };
+export type Result<Value = object> = ({ ok: true } & Value) | Failed;
+
+export function failed(failure: Failure): Failed {
+  return { ok: false, failure };
+}

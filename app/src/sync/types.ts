@@ -1,0 +1,106 @@
+import type { Info, Location, Output, Rule, RuleBody, State } from '@light-timer/protocol';
+import type { ExportResult, ImportResult } from '@/lib/backup/types';
+import type { Failure, Result } from '@/lib/switch-client/failure';
+import type { Settings } from '@/stores/types';
+
+export type { ExportResult, Failure, ImportResult, Result };
+
+/** A failure that no caller was handed. One from a poll comes once, not on every poll. */
+export type Notice = {
+  switchId: string | null;
+  failure: Failure;
+  /** It followed the user's own tap, so a wrong password leads straight to Edit Switch. */
+  byUser: boolean;
+};
+
+/** The form's fields, as typed. On an edit, an empty password keeps the stored one. */
+export type SwitchDraft = {
+  name: string;
+  localAddress: string;
+  /** Empty for none. */
+  remoteUrl: string;
+  allowHttp: boolean;
+  password: string;
+};
+
+/** `remote` is null when the draft has no internet address. */
+type AddressResults = { local: Result; remote: Result | null };
+
+export type PassedTest = AddressResults & {
+  ok: true;
+  info: Info;
+  /** It is not the switch that was saved; saving adopts it. */
+  isOtherSwitch: boolean;
+  /** Above zero when that other switch has no rules and the phone has this many to send it. */
+  restorableRules: number;
+};
+export type ConnectionTest = PassedTest | (AddressResults & { ok: false; failure: Failure });
+
+export type SwitchUpdate = {
+  draft: SwitchDraft;
+  /** The passed test of this draft, or null to save offline. */
+  test: PassedTest | null;
+  /** When adopting: first send the cached location and rules. If that fails, nothing is replaced. */
+  restore?: boolean;
+};
+
+/** `basedOn` is the `updatedAt` that the editor was opened with; null for a rule not yet on the switch. */
+export type RuleTarget = { id: string; basedOn: string | null };
+export type RuleChange = { id?: string; body: RuleBody; basedOn: string | null };
+
+export type EditResult
+  = | { outcome: 'saved'; ruleId: string; state: State }
+    /** Stored on the phone, to be sent later. `failure` is set if it was tried just now. */
+    | { outcome: 'queued'; ruleId: string; failure: Failure | null }
+    /** It stays in the queue until `keepMine` or `discardEdit`. */
+    | { outcome: 'conflict'; ruleId: string; editId: string; theirs: Rule | null }
+    /** Neither stored nor sent. */
+    | { outcome: 'failed'; failure: Failure };
+
+export type GroupDraft = { id?: string; name: string; memberIds: readonly string[] };
+
+/** Every change to the stores. No method throws or rejects. */
+export type Sync = {
+  /** The app is in the foreground: poll now, and keep polling. */
+  start: () => void;
+  stop: () => void;
+  networkChanged: (connected: boolean) => void;
+  onNotice: (listener: (notice: Notice) => void) => () => void;
+
+  /** Polls one switch, or all, and resolves when rules, queue and days are up to date too. */
+  refresh: (switchId?: string) => Promise<void>;
+  /** These two resolve to whether it worked; a failure comes as a notice with `byUser`. */
+  setOutput: (switchId: string, output: Output) => Promise<boolean>;
+  resumeAutomatic: (switchId: string) => Promise<boolean>;
+
+  /** Results, failures included, arrive in `groupRuns`; no notice is sent. */
+  switchGroup: (groupId: string, output: Output) => Promise<void>;
+  retryGroup: (groupId: string) => Promise<void>;
+  dismissGroupRun: (groupId: string) => void;
+  saveGroup: (draft: GroupDraft) => Result<{ id: string }>;
+  deleteGroup: (groupId: string) => Result;
+
+  /** Changes nothing. The draft's name plays no part. */
+  testConnection: (draft: SwitchDraft, editedSwitchId?: string) => Promise<ConnectionTest>;
+  /** A null `test` saves offline. */
+  addSwitch: (draft: SwitchDraft, test: PassedTest | null) => Promise<Result<{ id: string }>>;
+  updateSwitch: (switchId: string, update: SwitchUpdate) => Promise<Result>;
+  deleteSwitch: (switchId: string) => Promise<Result>;
+
+  /** The edit is in `queue` as soon as the call returns; the promise waits for the switch, if it is online. */
+  saveRule: (switchId: string, change: RuleChange) => Promise<EditResult>;
+  deleteRule: (switchId: string, target: RuleTarget) => Promise<EditResult>;
+  retryEdit: (editId: string) => Promise<EditResult>;
+  keepMine: (editId: string) => Promise<EditResult>;
+  /** Discard for a failed edit, and "keep the switch's" for a conflict. */
+  discardEdit: (editId: string) => Result;
+
+  /** Resolves once `info` and the new place's `days` are in the stores. Never queued. */
+  setLocation: (switchId: string, location: Location) => Promise<Result>;
+  timeZones: (switchId: string) => Promise<Result<{ timeZones: string[] }>>;
+
+  updateSettings: (change: Partial<Settings>) => Result;
+  exportBackup: (options?: { withoutRules: boolean }) => ExportResult;
+  importBackup: (text: string) => Promise<ImportResult>;
+  dismissDamage: () => void;
+};
