@@ -1,0 +1,193 @@
+import type { Info, Location, OutputCommand, Rule, RuleBody, RuleList, State } from '@light-timer/protocol';
+import type { Hardware } from './hardware/types';
+import type { Store } from './storage/store';
+import type { Place } from './zones/place';
+import { DAY_MS, formatInstant } from '@light-timer/protocol';
+import { Lamp } from './lamp';
+import { BoundedMap } from './lib/bounded-map';
+import { Refusal } from './lib/errors';
+import { createQueue } from './lib/queue';
+import { assertUnchanged, holdsAlready, stampRule } from './rule-versions';
+import { Schedule } from './schedule/schedule';
+import { VERSION } from './version';
+import { covers, hasNewZoneData, loadPlace, loadSystemPlace, properZoneName, reloadPlace } from './zones/place';
+
+const REMEMBERED_CLIENTS = 1000;
+
+function placeOf({ latitude, longitude, timeZone }: Location, now: number): Place | null {
+  return loadPlace({ latitude, longitude }, timeZone, now);
+}
+
+/** The one owner of state: commands in, relay and disk out. A slow disk never holds up the relay. */
+export class Controller {
+  readonly deviceId: string;
+  place: Place;
+  readonly #store: Store;
+  readonly #hardware: Hardware;
+  readonly #lamp: Lamp;
+  readonly #relayTurn = createQueue();
+  readonly #diskTurn = createQueue();
+  readonly #lastSeqs = new BoundedMap<string, number>(REMEMBERED_CLIENTS);
+
+  constructor(store: Store, hardware: Hardware) {
+    this.#store = store;
+    this.#hardware = hardware;
+    this.deviceId = store.device.deviceId;
+    this.place = (store.location && placeOf(store.location, this.now())) ?? loadSystemPlace(this.now());
+    this.#lamp = new Lamp(hardware.relay, this.#newSchedule(), store.override);
+  }
+
+  now(): number {
+    return this.#hardware.clock.now();
+  }
+
+  info(): Info {
+    const { almanac, timeZone, position } = this.place;
+    return { deviceId: this.deviceId, firmware: VERSION, time: formatInstant(almanac.zone, this.now()), timeZone, location: position };
+  }
+
+  rules(): RuleList {
+    return { revision: this.#store.revision, rules: [...this.#store.rules.values()] };
+  }
+
+  /** Brings the relay in line with the present time, and tells how things then stand. */
+  state(): Promise<State> {
+    return this.#relayTurn(async () => this.#describe(await this.#follow()));
+  }
+
+  /** Brings the relay in line, and gives the next time at which there may be something to do. */
+  settle(): Promise<number> {
+    return this.#relayTurn(async () => {
+      const now = await this.#follow();
+      const { manualUntil, changeAt } = this.#lamp.outlook(now);
+      return manualUntil ?? changeAt ?? now + DAY_MS;
+    });
+  }
+
+  /** Called once a second. */
+  async tick(): Promise<void> {
+    this.#store.folder.recountDamage();
+    if (hasNewZoneData(this.place)) {
+      this.#lamp.reach(this.now());
+      this.#moveTo(reloadPlace(this.place, this.now()));
+      // Phones keep the offsets and solar days that they were sent until the revision moves.
+      this.#change(() => this.#store.announceChange(this.#store.revision + 1)).catch(() => {});
+    }
+    await this.#relayTurn(() => this.#follow());
+  }
+
+  async setOutput({ output, client, seq }: OutputCommand): Promise<void> {
+    await this.#relayTurn(async () => {
+      const isNumbered = client !== undefined && seq !== undefined;
+      if (isNumbered && seq <= (this.#lastSeqs.get(client) ?? -Infinity))
+        return;
+      // Should the relay fail, this command may be sent again, but no earlier one.
+      if (isNumbered)
+        this.#lastSeqs.set(client, seq - 1);
+      await this.#lamp.setByHand(output === 'on', this.now());
+      if (isNumbered)
+        this.#lastSeqs.set(client, seq);
+    });
+    await this.storeOverride();
+  }
+
+  async pressButton(): Promise<void> {
+    // A failure shows among the state's problems.
+    await this.#relayTurn(() => this.#lamp.setByHand(!this.#lamp.on, this.now())).catch(() => {});
+    await this.storeOverride();
+  }
+
+  async clearOverride(): Promise<void> {
+    await this.#relayTurn(() => {
+      this.#lamp.override = null;
+      return this.#lamp.follow(this.now());
+    });
+    await this.storeOverride();
+  }
+
+  /** Resolves once every earlier write is done, too. */
+  storeOverride(): Promise<void> {
+    return this.#diskTurn(() => this.#store.saveOverride(this.#lamp.override));
+  }
+
+  saveRule(id: string, body: RuleBody, ifMatch?: string): Promise<Rule> {
+    return this.#diskTurn(async () => {
+      const held = this.#store.rules.get(id);
+      if (holdsAlready(held, body))
+        return held;
+      assertUnchanged(held, ifMatch);
+      const rule = stampRule({ id, ...body }, this.place.almanac.zone, Math.max(this.now(), this.#store.lastUpdatedAt + 1));
+      await this.#reschedule(() => this.#store.saveRule(rule), () => this.#lamp.schedule.put(rule));
+      return rule;
+    });
+  }
+
+  deleteRule(id: string, ifMatch?: string): Promise<void> {
+    return this.#diskTurn(async () => {
+      const held = this.#store.rules.get(id);
+      if (!held)
+        return;
+      assertUnchanged(held, ifMatch);
+      await this.#reschedule(() => this.#store.deleteRule(id), () => this.#lamp.schedule.remove(id));
+    });
+  }
+
+  async setLocation(asked: Location): Promise<void> {
+    const location = { ...asked, timeZone: properZoneName(asked.timeZone) };
+    const place = placeOf(location, this.now());
+    if (!place)
+      throw new Refusal('invalid', `timeZone must be an IANA time zone name, such as Europe/Amsterdam; the switch does not know ${asked.timeZone}.`);
+    await this.#diskTurn(async () => {
+      if (JSON.stringify(location) !== JSON.stringify(this.#store.location))
+        await this.#reschedule(() => this.#store.saveLocation(location), () => this.#moveTo(place));
+    });
+    await this.settle();
+  }
+
+  #change(write: () => Promise<void>): Promise<void> {
+    return this.#diskTurn(() => this.#reschedule(write, () => {}));
+  }
+
+  async #reschedule(write: () => Promise<void>, apply: () => void): Promise<void> {
+    // Stored first: after a crash, a new rule's past boundary must not end the override.
+    this.#lamp.renewOverride(this.now());
+    await this.#store.saveOverride(this.#lamp.override);
+    await write();
+    this.#lamp.reach(this.now());
+    apply();
+  }
+
+  async #follow(): Promise<number> {
+    const now = this.now();
+    if (!covers(this.place, now))
+      this.#moveTo(reloadPlace(this.place, now));
+    await this.#lamp.follow(now);
+    if (!this.#lamp.override && this.#store.override)
+      void this.storeOverride();
+    return now;
+  }
+
+  #moveTo(place: Place): void {
+    this.place = place;
+    this.#lamp.schedule = this.#newSchedule();
+  }
+
+  #newSchedule(): Schedule {
+    return new Schedule(this.#store.rules.values(), this.place.almanac, this.deviceId);
+  }
+
+  #describe(now: number): State {
+    const { on, override, problem } = this.#lamp;
+    const { manualUntil, changeAt } = this.#lamp.outlook(now);
+    const { zone } = this.place.almanac;
+    return {
+      output: on ? 'on' : 'off',
+      mode: override ? 'manual' : 'auto',
+      manualUntil: manualUntil === null ? null : formatInstant(zone, manualUntil),
+      nextChange: changeAt === null ? null : { at: formatInstant(zone, changeAt), output: on ? 'off' : 'on' },
+      time: formatInstant(zone, now),
+      revision: this.#store.revision,
+      problems: [problem, this.#hardware.button?.problem(), ...this.#store.folder.problems()].filter(text => typeof text === 'string'),
+    };
+  }
+}

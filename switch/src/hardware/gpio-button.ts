@@ -1,0 +1,76 @@
+import type { Holder, Line, LineAddress } from './gpio-tools';
+import type { Button } from './types';
+import { createInterface } from 'node:readline';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { messageOf } from '../lib/errors';
+import { findLine, hold } from './gpio-tools';
+
+/** A level counts once it has lasted this long: longer than a bounce or a spike from the mains. */
+const STEADY_MS = 25;
+const RETRY_MS = 1000;
+
+/** Both versions print 1 for the edge into the active level, here a press. */
+function gpiomonArgs(line: Line, address: LineAddress): string[] {
+  const common = ['--format=%e', ...line.activeLow ? ['--active-low', '--bias=pull-up'] : ['--bias=pull-down']];
+  return address.version === 1
+    ? [...common, '--line-buffered', address.chip, address.offset]
+    : [...common, line.name];
+}
+
+/** Turns raw edges into presses. */
+export function debounce(onPress: () => void): (isDown: boolean) => void {
+  let wasDown = false;
+  let timer: NodeJS.Timeout | undefined;
+  return (isDown) => {
+    clearTimeout(timer);
+    timer = setTimeout(() => {
+      if (isDown && !wasDown)
+        onPress();
+      wasDown = isDown;
+    }, STEADY_MS);
+  };
+}
+
+export class GpioButton implements Button {
+  readonly #line: Line;
+  readonly #closing = new AbortController();
+  #holder: Holder | null = null;
+  #watching: Promise<void> | null = null;
+  #problem: string | null = null;
+
+  constructor(line: Line) {
+    this.#line = line;
+  }
+
+  watch(onPress: () => void): void {
+    this.#watching = this.#keepWatching(onPress);
+  }
+
+  problem(): string | null {
+    return this.#problem;
+  }
+
+  async close(): Promise<void> {
+    this.#closing.abort();
+    await this.#holder?.release();
+    await this.#watching;
+  }
+
+  async #keepWatching(onPress: () => void): Promise<void> {
+    const { signal } = this.#closing;
+    while (!signal.aborted) {
+      this.#problem = `The button cannot be read: ${await this.#watchUntilLost(onPress).catch(messageOf)}`;
+      await sleep(RETRY_MS, null, { signal }).catch(() => {});
+    }
+  }
+
+  async #watchUntilLost(onPress: () => void): Promise<string> {
+    const address = await findLine(this.#line.name);
+    this.#closing.signal.throwIfAborted();
+    this.#holder = hold('gpiomon', gpiomonArgs(this.#line, address));
+    const onEdge = debounce(onPress);
+    createInterface({ input: this.#holder.output }).on('line', edge => onEdge(edge === '1'));
+    const recovered = setTimeout(() => this.#problem = null, RETRY_MS);
+    return this.#holder.ended.finally(() => clearTimeout(recovered));
+  }
+}

@@ -1,0 +1,57 @@
+import type { Holder, Line, LineAddress } from './gpio-tools';
+import type { Relay } from './types';
+import { setTimeout } from 'node:timers/promises';
+import { createQueue } from '../lib/queue';
+import { findLine, hold } from './gpio-tools';
+
+/** `gpioset` reports no success, but exits at once if it cannot have the line. */
+const PROOF_MS = 150;
+
+function gpiosetArgs(line: Line, address: LineAddress, on: boolean): string[] {
+  const polarity = line.activeLow ? ['--active-low'] : [];
+  return address.version === 1
+    ? ['--mode=signal', ...polarity, address.chip, `${address.offset}=${Number(on)}`]
+    : [...polarity, `${line.name}=${Number(on)}`];
+}
+
+export class GpioRelay implements Relay {
+  readonly #line: Line;
+  readonly #turn = createQueue();
+  #address: LineAddress | null = null;
+  #holder: Holder | null = null;
+  #isClosed = false;
+
+  constructor(line: Line) {
+    this.#line = line;
+  }
+
+  async set(on: boolean): Promise<void> {
+    if (this.#isClosed)
+      throw new Error('the switch is shutting down.');
+    await this.#turn(() => this.#hold(on));
+  }
+
+  isHeld(): boolean {
+    return this.#holder?.isAlive() ?? false;
+  }
+
+  close(): Promise<void> {
+    this.#isClosed = true;
+    return this.#turn(async () => {
+      // A Raspberry Pi keeps a released line at its last level.
+      await this.#hold(false);
+      await this.#holder?.release();
+    });
+  }
+
+  async #hold(on: boolean): Promise<void> {
+    this.#address ??= await findLine(this.#line.name);
+    await this.#holder?.release();
+    this.#holder = hold('gpioset', gpiosetArgs(this.#line, this.#address, on));
+    const complaint = await Promise.race([this.#holder.ended, setTimeout(PROOF_MS, null)]);
+    if (complaint !== null) {
+      this.#address = null;
+      throw new Error(complaint);
+    }
+  }
+}

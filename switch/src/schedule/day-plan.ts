@@ -1,0 +1,78 @@
+import type { Day, Window } from '@light-timer/protocol';
+import type { Pattern } from './pattern';
+import { DAY_MS, MINUTE_MS } from '@light-timer/protocol';
+
+/** Whole minutes since the epoch. Every window and pattern step begins and ends on one. */
+export type Minute = number;
+
+export const DAY_MINUTES = DAY_MS / MINUTE_MS;
+
+/** In any zone, a date's windows lie within these UTC days around that date. */
+export const DAYS_BEFORE = 2;
+export const DAYS_AFTER = 3;
+const LENGTH = (DAYS_BEFORE + 1 + DAYS_AFTER) * DAY_MINUTES;
+
+/**
+ * What all rules together want for one date, counted per minute, so that a rule is added or
+ * taken away without touching the others, and no question depends on how many there are.
+ */
+export class DayPlan {
+  readonly #origin: Minute;
+  /** Rules that turn on at a minute, less those that turn off. */
+  readonly #steps = new Int32Array(LENGTH);
+  /** Windows that start or end at a minute. */
+  readonly #boundaries = new Int32Array(LENGTH);
+  readonly #isLit = new Uint8Array(LENGTH);
+  readonly #isBoundary = new Uint8Array(LENGTH);
+  #isSummed = true;
+
+  constructor(day: Day) {
+    this.#origin = (day - DAYS_BEFORE) * DAY_MINUTES;
+  }
+
+  /** Adds a window with weight 1, and takes the same one away with -1. */
+  count(window: Window, pattern: Pattern, weight: 1 | -1): void {
+    const start = (window.start / MINUTE_MS - this.#origin) | 0;
+    const end = (window.end / MINUTE_MS - this.#origin) | 0;
+    const steps = this.#steps;
+    this.#boundaries[start]! += weight;
+    this.#boundaries[end]! += weight;
+    for (let on = start; on < end;) {
+      const off = Math.min(on + pattern(true), end) | 0;
+      steps[on]! += weight;
+      steps[off]! -= weight;
+      on = off + pattern(false);
+    }
+    this.#isSummed = false;
+  }
+
+  /** `from` itself if the plan wants nothing then. `from` must lie within the plan. */
+  firstDark(from: Minute): Minute {
+    return this.#find(this.#isLit, 0, from);
+  }
+
+  firstLit(from: Minute): Minute {
+    return this.#find(this.#isLit, 1, from);
+  }
+
+  firstBoundary(from: Minute): Minute {
+    return this.#find(this.#isBoundary, 1, from);
+  }
+
+  #find(flags: Uint8Array, value: 0 | 1, from: Minute): Minute {
+    if (!this.#isSummed)
+      this.#sum();
+    const index = flags.indexOf(value, Math.max(0, from - this.#origin));
+    return index < 0 ? Infinity : this.#origin + index;
+  }
+
+  #sum(): void {
+    let wanting = 0;
+    for (let index = 0; index < LENGTH; index++) {
+      wanting += this.#steps[index]!;
+      this.#isLit[index] = wanting > 0 ? 1 : 0;
+      this.#isBoundary[index] = this.#boundaries[index]! > 0 ? 1 : 0;
+    }
+    this.#isSummed = true;
+  }
+}

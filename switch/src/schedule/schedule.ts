@@ -1,0 +1,111 @@
+import type { Almanac, Day, Rule } from '@light-timer/protocol';
+import type { Minute } from './day-plan';
+import { MINUTE_MS, windowOn } from '@light-timer/protocol';
+import { DAY_MINUTES, DayPlan, DAYS_AFTER, DAYS_BEFORE } from './day-plan';
+import { patternOf } from './pattern';
+
+/** Plans further than this from the one last made are dropped. */
+const KEPT_DAYS = 16;
+
+function minuteOf(at: number): Minute {
+  return Math.floor(at / MINUTE_MS);
+}
+
+function utcDayOf(minute: Minute): Day {
+  return Math.floor(minute / DAY_MINUTES);
+}
+
+function instantWithin(minute: Minute, limit: number): number | null {
+  return minute * MINUTE_MS <= limit ? minute * MINUTE_MS : null;
+}
+
+/** What the rules want at any time. Times are epoch milliseconds; a search covers (after, limit]. */
+export class Schedule {
+  readonly #rules: Map<string, Rule>;
+  readonly #almanac: Almanac;
+  readonly #seed: string;
+  readonly #plans = new Map<Day, DayPlan>();
+
+  /** `seed` makes this switch's random patterns differ from another's. */
+  constructor(rules: Iterable<Rule>, almanac: Almanac, seed: string) {
+    this.#rules = new Map(Array.from(rules, rule => [rule.id, rule]));
+    this.#almanac = almanac;
+    this.#seed = seed;
+  }
+
+  put(rule: Rule): void {
+    this.remove(rule.id);
+    this.#rules.set(rule.id, rule);
+    for (const day of this.#plans.keys())
+      this.#count(rule, day, 1);
+  }
+
+  remove(id: string): void {
+    const rule = this.#rules.get(id);
+    if (!rule)
+      return;
+    this.#rules.delete(id);
+    for (const day of this.#plans.keys())
+      this.#count(rule, day, -1);
+  }
+
+  isOn(at: number): boolean {
+    const minute = minuteOf(at);
+    return this.#litUntil(minute) > minute;
+  }
+
+  /** When the output first differs from what it is at `after`. */
+  nextChange(after: number, limit: number): number | null {
+    if (!this.isOn(after))
+      return this.#earliest(after, limit, (plan, from) => plan.firstLit(from));
+    let minute = minuteOf(after);
+    while (minute * MINUTE_MS <= limit) {
+      const until = this.#litUntil(minute);
+      if (until === minute)
+        break;
+      minute = until;
+    }
+    return instantWithin(minute, limit);
+  }
+
+  /** The next start or end of any rule's window. */
+  nextBoundary(after: number, limit: number): number | null {
+    return this.#earliest(after, limit, (plan, from) => plan.firstBoundary(from));
+  }
+
+  /** How far any one date's plan keeps the lamp on from `minute`. */
+  #litUntil(minute: Minute): Minute {
+    const today = utcDayOf(minute);
+    let until = minute;
+    for (let day = today - DAYS_AFTER; day <= today + DAYS_BEFORE; day++)
+      until = Math.max(until, this.#plan(day).firstDark(minute));
+    return until;
+  }
+
+  #earliest(after: number, limit: number, find: (plan: DayPlan, from: Minute) => Minute): number | null {
+    const from = minuteOf(after) + 1;
+    let best = minuteOf(limit) + 1;
+    for (let day = utcDayOf(from) - DAYS_AFTER; from < best && day <= utcDayOf(best) + DAYS_BEFORE; day++)
+      best = Math.min(best, find(this.#plan(day), from));
+    return instantWithin(best, limit);
+  }
+
+  #plan(day: Day): DayPlan {
+    if (!this.#plans.has(day)) {
+      for (const other of this.#plans.keys()) {
+        if (Math.abs(other - day) > KEPT_DAYS)
+          this.#plans.delete(other);
+      }
+      this.#plans.set(day, new DayPlan(day));
+      for (const rule of this.#rules.values())
+        this.#count(rule, day, 1);
+    }
+    return this.#plans.get(day)!;
+  }
+
+  #count(rule: Rule, day: Day, weight: 1 | -1): void {
+    const window = windowOn(rule, day, this.#almanac);
+    if (window)
+      this.#plans.get(day)!.count(window, patternOf(rule.action, `${this.#seed}/${rule.id}/${day}`), weight);
+  }
+}

@@ -1,0 +1,24 @@
+import type { Action, RuleBody, SolarEvent, TimePoint } from '@light-timer/protocol';
+import { ruleBodySchema } from '@light-timer/protocol';
+
+export const AMSTERDAM = { latitude: 52.3676, longitude: 4.9041, timeZone: 'Europe/Amsterdam' };
+export const TROMSO = { latitude: 69.6492, longitude: 18.9553, timeZone: 'Europe/Oslo' };
+
+/** From `23:00`, `sunset` or `sunset+15`. */
+function point(text: string): Partial<TimePoint> {
+  const [, event, offset] = /^([a-z]+)([+-]\d+)?$/i.exec(text) ?? [];
+  return event ? { kind: 'solar', event: event as SolarEvent, offsetMin: Number(offset ?? 0) } : { kind: 'clock', clock: text };
+}
+
+/** A steady rule for every day, unless `rest` says otherwise. */
+export function rule(start: string, end: string, rest: Partial<Omit<RuleBody, 'action'>> & { action?: Partial<Action> } = {}) {
+  return ruleBodySchema.parse({
+    name: '',
+    enabled: true,
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
+    start: point(start),
+    end: point(end),
+    action: { type: 'steady' },
+    ...rest,
+  });
+}
