@@ -45,7 +45,8 @@ function parse(typed: string, defaultScheme: Scheme): ParsedAddress {
   if (text === '')
     return refuse('empty');
   const parts = PARTS.exec(text);
-  if (!parts || /[\s\\]/.test(text) || parts[3]?.startsWith('//') === true && parts[2]!.endsWith(':'))
+  const hasOtherScheme = parts?.[1] === undefined && /^[a-z]+:\//i.test(text);
+  if (!parts || hasOtherScheme || /[\s\\]/.test(text))
     return refuse('malformed');
   if (parts[2]!.includes('@'))
     return refuse('hasCredentials');

@@ -27,3 +27,9 @@ export type Result<Value = object> = ({ ok: true } & Value) | Failed;
 export function failed(failure: Failure): Failed {
   return { ok: false, failure };
 }
+
+/** Of two addresses' failures, the one to show: any answer says more than silence. */
+export function moreTelling(first: Failure, second: Failure): Failure {
+  const rank = ({ kind }: Failure): number => (kind === 'unreachable' ? 0 : kind === 'notOurs' ? 1 : 2);
+  return rank(second) > rank(first) ? second : first;
+}

@@ -1,0 +1,18 @@
+import type { Stores } from '@/stores/types';
+import type { Sync } from '@/sync/types';
+import { fetch } from 'expo/fetch';
+import uuid from 'react-native-uuid';
+import { createStores } from '@/stores/create-stores';
+import { createSync } from '@/sync/create-sync';
+import { secrets } from './secrets';
+import { openStorage } from './storage';
+import { systemClock } from './switch-client/system-clock';
+
+export type Services = { stores: Stores; sync: Sync };
+
+/** Nothing is polled until `followDevice(sync)` or `sync.start()`. */
+export function createServices(): Services {
+  const stores = createStores(openStorage());
+  const sync = createSync({ stores, secrets, fetch, clock: systemClock, newId: () => uuid.v4() });
+  return { stores, sync };
+}

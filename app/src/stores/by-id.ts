@@ -1,0 +1,14 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { ById } from './types';
+
+/** For plain data whose keys were written in the same order. */
+export function isSame(a: unknown, b: unknown): boolean {
+  return JSON.stringify(a) === JSON.stringify(b);
+}
+
+/** Sets or removes an entry. An equal value changes nothing, so nothing redraws. */
+export function setEntry<Value>(store: StoreApi<ById<Value>>, id: string, value: Value | undefined): void {
+  const { [id]: before, ...others } = store.getState();
+  if (!isSame(before, value))
+    store.setState(value === undefined ? others : { ...others, [id]: value }, true);
+}

@@ -1,0 +1,103 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { Live } from './live';
+import type { Entry, Shelf } from './shelf';
+import type { SwitchCache } from './switch-cache';
+import type { ById, Group, GroupRun, QueuedEdit, SavedSwitch, Settings, Stores, SwitchInfo } from './types';
+import type { Storage } from '@/lib/storage';
+import type { Result } from '@/lib/switch-client/failure';
+import * as z from 'zod/mini';
+import { createStore } from 'zustand/vanilla';
+import { failed } from '@/lib/switch-client/failure';
+import { openLive } from './live';
+import { groupSchema, queuedEditSchema, savedSwitchSchema, settingsSchema } from './schemas';
+import { createShelf } from './shelf';
+import { openSwitchCache, readInfo } from './switch-cache';
+
+/** What only this phone has, and no switch can give back. */
+export type OwnData = {
+  switches: readonly SavedSwitch[];
+  groups: readonly Group[];
+  settings: Settings;
+  queue: readonly QueuedEdit[];
+};
+
+/** The stores as `sync` sees them. */
+export type WritableStores = Stores & Live & Pick<Shelf, 'isBehind' | 'dismissDamage'> & {
+  groupRuns: StoreApi<ById<GroupRun>>;
+  network: StoreApi<{ connected: boolean }>;
+  cache: (switchId: string) => SwitchCache;
+  /** Stores the change and `extra`, and then shows it; or does neither. */
+  commit: (change: Partial<OwnData>, extra?: readonly Entry[]) => Result;
+  /** For an edit's progress, which is true whether or not it can be stored. */
+  keepQueue: (queue: readonly QueuedEdit[]) => void;
+};
+
+export const DEFAULT_SETTINGS: Settings = { pollSeconds: 15, preferRemote: false, crashReporting: false };
+
+function readOwnData(shelf: Shelf): OwnData {
+  const switches = shelf.read('switches', 'switches', z.array(savedSwitchSchema).parse) ?? [];
+  const ids = new Set(switches.map(({ id }) => id));
+  const groups = shelf.read('groups', 'groups', z.array(groupSchema).parse) ?? [];
+  return {
+    switches,
+    groups: groups.map(group => ({ ...group, memberIds: group.memberIds.filter(id => ids.has(id)) })),
+    settings: shelf.read('settings', 'settings', settingsSchema.parse) ?? DEFAULT_SETTINGS,
+    queue: shelf.read('queue', 'queue', z.array(queuedEditSchema).parse) ?? [],
+  };
+}
+
+export function createStores(storage: Storage): WritableStores {
+  const shelf = createShelf(storage);
+  const stored = readOwnData(shelf);
+  const own: { [Part in keyof OwnData]: StoreApi<OwnData[Part]> } = {
+    switches: createStore(() => stored.switches),
+    groups: createStore(() => stored.groups),
+    settings: createStore(() => stored.settings),
+    queue: createStore(() => stored.queue),
+  };
+  const live = openLive(shelf, stored.switches);
+  const info = createStore<ById<SwitchInfo>>(() => Object.fromEntries(stored.switches.flatMap(({ id }) => {
+    const found = readInfo(id, shelf);
+    return found ? [[id, found]] : [];
+  })));
+  const caches = new Map<string, SwitchCache>();
+
+  function cache(id: string): SwitchCache {
+    if (!caches.has(id))
+      caches.set(id, openSwitchCache(id, shelf, info));
+    return caches.get(id)!;
+  }
+
+  function show<Part extends keyof OwnData>(part: Part, value: OwnData[Part] | undefined): void {
+    if (value)
+      own[part].setState(value, true);
+  }
+
+  return {
+    ...own,
+    ...live,
+    info,
+    cache,
+    rules: id => cache(id).rules(),
+    days: id => cache(id).days(),
+    groupRuns: createStore<ById<GroupRun>>(() => ({})),
+    network: createStore<{ connected: boolean }>(() => ({ connected: true })),
+    damage: shelf.damage,
+    isBehind: shelf.isBehind,
+    dismissDamage: shelf.dismissDamage,
+    commit(change, extra = []) {
+      if (!shelf.commit([...extra, ...Object.entries(change)]))
+        return failed({ kind: 'phoneStorage' });
+      // A switch has its status before any screen can list it.
+      for (const { id, hasPassword } of change.switches ?? [])
+        live.setStatus(id, hasPassword ? {} : { reach: 'needsPassword' });
+      for (const part of Object.keys(change) as (keyof OwnData)[])
+        show(part, change[part]);
+      return { ok: true };
+    },
+    keepQueue(queue) {
+      shelf.keep('queue', queue);
+      show('queue', queue);
+    },
+  };
+}

@@ -1,0 +1,91 @@
+import type { Info } from '@light-timer/protocol';
+import type { Context } from './context';
+import type { ConnectionTest, SwitchDraft } from './types';
+import type { Reply } from '@/lib/switch-client/exchange';
+import type { Failure, Result } from '@/lib/switch-client/failure';
+import type { Addresses } from '@/lib/switch-client/link';
+import type { Request } from '@/lib/switch-client/requests';
+import { parseLocalAddress, parseRemoteAddress } from '@/lib/switch-client/address';
+import { exchange, identify, withinDeadline } from '@/lib/switch-client/exchange';
+import { failed, moreTelling } from '@/lib/switch-client/failure';
+import { requests } from '@/lib/switch-client/requests';
+import { savedSwitch, twinOf } from './context';
+import { readPassword } from './passwords';
+
+type Ask = <Value>(request: Request<Value>) => Promise<Reply<Value>>;
+type Finding = Result<{ info: Info; ask: Ask }>;
+
+export function addressesOf({ localAddress, remoteUrl, allowHttp }: SwitchDraft): Addresses | null {
+  const local = parseLocalAddress(localAddress);
+  const remote = parseRemoteAddress(remoteUrl, allowHttp);
+  if (!local.ok || (!remote.ok && remote.error !== 'empty'))
+    return null;
+  return { localAddress: local.url, remoteUrl: remote.ok ? remote.url : null };
+}
+
+/** A typed password is meant for whichever switch answers; the stored one only for the saved switch. */
+async function passwordFor(context: Context, deviceId: string, { typed, editedId }: { typed: string; editedId: string | undefined }): Promise<Result<{ password: string }>> {
+  const twin = twinOf(context, deviceId, editedId);
+  if (twin)
+    return failed({ kind: 'alreadyAdded', name: twin.name });
+  if (typed !== '')
+    return { ok: true, password: typed };
+  const saved = editedId === undefined ? undefined : savedSwitch(context, editedId);
+  if (saved?.deviceId && saved.deviceId !== deviceId)
+    return failed({ kind: 'wrongSwitch' });
+  const password = saved ? await readPassword(context, saved.id) : null;
+  return password === null ? failed({ kind: 'needsPassword' }) : { ok: true, password };
+}
+
+/** Counts the cached rules if the other switch has none, or only some of them, from a restore that broke off. */
+async function countRestorable(context: Context, editedId: string, ask: Ask): Promise<Result<{ count: number }>> {
+  const cached = context.stores.rules(editedId).getState().rules;
+  if (cached.length === 0)
+    return { ok: true, count: 0 };
+  const list = await ask(requests.rules);
+  if (!list.ok)
+    return failed(list.failure);
+  const ids = new Set(cached.map(({ id }) => id));
+  const isRestorable = list.value.rules.length < ids.size && list.value.rules.every(({ id }) => ids.has(id));
+  return { ok: true, count: isRestorable ? ids.size : 0 };
+}
+
+export async function testConnection(context: Context, draft: SwitchDraft, editedId?: string): Promise<ConnectionTest> {
+  const { fetch, clock } = context;
+  const addresses = addressesOf(draft);
+  if (!addresses)
+    return { ...failed({ kind: 'invalid' }), local: failed({ kind: 'invalid' }), remote: null };
+
+  const deviceIds = new Set<string>();
+  const examine = (url: string): Promise<Finding> => withinDeadline(clock, async ({ signal }) => {
+    const identity = await identify({ fetch, url, signal });
+    if (!identity.ok)
+      return identity;
+    deviceIds.add(identity.value);
+    const key = deviceIds.size > 1
+      ? failed({ kind: 'differentSwitches' })
+      : await passwordFor(context, identity.value, { typed: draft.password, editedId });
+    if (!key.ok)
+      return key;
+    const credentials = { deviceId: identity.value, password: key.password };
+    const info = await exchange({ fetch, url, signal }, requests.info, credentials);
+    const ask: Ask = request => withinDeadline(clock, ({ signal }) => exchange({ fetch, url, signal }, request, credentials));
+    return info.ok ? { ok: true, info: info.value, ask } : failed(info.failure);
+  });
+  const [local, remote] = await Promise.all([examine(addresses.localAddress), addresses.remoteUrl === null ? null : examine(addresses.remoteUrl)]);
+
+  const resultOf = (finding: Finding): Result => (finding.ok ? { ok: true } : finding);
+  const results = { local: resultOf(local), remote: remote && resultOf(remote) };
+  const fail = (failure: Failure): ConnectionTest => ({ ...results, ...failed(failure) });
+  if (deviceIds.size > 1)
+    return fail({ kind: 'differentSwitches' });
+  const best = !local.ok && remote?.ok ? remote : local;
+  if (!best.ok)
+    return fail(remote && !remote.ok ? moreTelling(best.failure, remote.failure) : best.failure);
+
+  const saved = editedId === undefined ? undefined : savedSwitch(context, editedId);
+  if (!saved?.deviceId || saved.deviceId === best.info.deviceId)
+    return { ...results, ok: true, info: best.info, isOtherSwitch: false, restorableRules: 0 };
+  const restorable = await countRestorable(context, saved.id, best.ask);
+  return restorable.ok ? { ...results, ok: true, info: best.info, isOtherSwitch: true, restorableRules: restorable.count } : fail(restorable.failure);
+}

@@ -1,0 +1,35 @@
+import type { Session } from './session';
+import type { Notice } from './types';
+import type { Secrets } from '@/lib/secrets';
+import type { Network } from '@/lib/switch-client/exchange';
+import type { WritableStores } from '@/stores/create-stores';
+import type { SavedSwitch } from '@/stores/types';
+
+export type Dependencies = Network & { stores: WritableStores; secrets: Secrets; newId: () => string };
+
+/** What the parts of `sync` share. */
+export type Context = Dependencies & {
+  /** `unstarted` sets no timers; `background` asks the switches nothing of its own accord. */
+  phase: 'unstarted' | 'foreground' | 'background';
+  sessions: Map<string, Session>;
+  /** Numbers this run's toggles, so that a switch can ignore a late one. */
+  taps: { client: string; seq: number };
+  notify: (notice: Notice) => void;
+};
+
+export function savedSwitch({ stores }: Context, id: string): SavedSwitch | undefined {
+  return stores.switches.getState().find(saved => saved.id === id);
+}
+
+/** The other saved switch that has this `deviceId`. */
+export function twinOf({ stores }: Context, deviceId: string, ownId: string | undefined): SavedSwitch | undefined {
+  return stores.switches.getState().find(saved => saved.deviceId === deviceId && saved.id !== ownId);
+}
+
+export function withSwitch({ stores }: Context, changed: SavedSwitch): SavedSwitch[] {
+  return stores.switches.getState().map(saved => (saved.id === changed.id ? changed : saved));
+}
+
+export function timestamp({ clock }: Context): string {
+  return new Date(clock.now()).toISOString();
+}
