@@ -17,8 +17,8 @@ export type PackedRule = [
   updatedAt?: string,
 ];
 
-/** For a rule from a backup, which no switch will take for its present version. */
-const UNKNOWN_VERSION = '1970-01-01T00:00:00Z';
+/** An `updatedAt` that no switch takes for a rule's present version. */
+export const UNKNOWN_VERSION = '1970-01-01T00:00:00Z';
 const STEADY = { type: 'steady', onMin: null, offMin: null, onMinMax: null, offMinMax: null } as const;
 const SOLAR_POINT = new RegExp(`^(${SOLAR_EVENTS.join('|')})([+-]\\d{1,3})$`);
 

@@ -4,11 +4,16 @@ import { identitySchema, instantSchema, positionSchema, ruleBodySchema, ruleIdSc
 import * as z from 'zod/mini';
 import { MAX_NAME_LENGTH, MAX_POLL_SECONDS, MIN_POLL_SECONDS } from './types';
 
-/** Also safe in a storage or keychain key. */
-const idSchema = ruleIdSchema;
+/** Safe as a key of storage, the keychain and a plain object. */
+const idSchema = ruleIdSchema.check(z.refine(id => !(id in Object.prototype)));
 
 /** Of a switch or a group. */
-export const nameSchema = z.string().check(z.trim(), z.minLength(1), z.refine(name => [...name].length <= MAX_NAME_LENGTH));
+export const nameSchema = z.string().check(
+  // One line: pasted tabs, line breaks and other control characters become a space.
+  z.overwrite((name: string) => name.replace(/[^ -~\xA0-\uFFFF]+/g, ' ').trim()),
+  z.minLength(1),
+  z.refine(name => [...name].length <= MAX_NAME_LENGTH),
+);
 
 export const savedSwitchSchema = z.object({
   id: idSchema,

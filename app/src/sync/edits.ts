@@ -5,7 +5,7 @@ import type { EditResult, RuleChange, RuleTarget } from './types';
 import type { Result } from '@/lib/switch-client/failure';
 import type { QueuedEdit } from '@/stores/types';
 import { bodyOf, instantSchema, ruleBodySchema, ruleIdSchema } from '@light-timer/protocol';
-import { catchUp } from './catch-up';
+import { catchUp, catchUpAfterWrite } from './catch-up';
 import { timestamp } from './context';
 import { poll, sessionOf } from './poll';
 import { inState, isSameVersion, sendEdit } from './send-edits';
@@ -18,11 +18,10 @@ async function sendNow(session: Session, editId: string): Promise<void> {
     await Promise.race([poll(session), session.reading]);
   if (reachOf(session) !== 'online')
     return;
-  const catchUpNow = (): Promise<boolean> => catchUp(session, session.state!.revision);
-  const result = await session.rulesLane(async () => session.isOpen && await catchUpNow() ? sendEdit(session, editId) : null);
+  const result = await session.rulesLane(async () => await catchUp(session) ? sendEdit(session, editId) : null);
   // Another phone's change may have come to light. The caller need not wait for it.
   if (result && result.outcome !== 'queued')
-    void session.rulesLane(async () => session.isOpen && catchUpNow());
+    void session.rulesLane(() => catchUpAfterWrite(session));
 }
 
 /** Stores the edit in place of any other of its rule, and only then tries to send it. */

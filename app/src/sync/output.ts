@@ -11,8 +11,10 @@ export type TapResult = Result & { overtaken: boolean };
 
 function tap(session: Session, request: Request<State>, switching: Output | null): Promise<TapResult> {
   const { stores } = session.context;
-  const result: Promise<TapResult> = write(session, request, () => session.lastTap === result).then(async (reply) => {
-    if (session.lastTap !== result)
+  const number = ++session.tapCount;
+  const isLatest = (): boolean => session.tapCount === number;
+  const result = write(session, request, isLatest).then(async (reply): Promise<TapResult> => {
+    if (!isLatest())
       return { ...(reply.ok ? { ok: true } : await session.lastTap!), overtaken: true };
     if (reply.ok) {
       showState(session, reply.value, { switching: null });

@@ -18,7 +18,7 @@ export async function poll(session: Session): Promise<void> {
   if (!await readState(session))
     return;
   const isCurrent = await session.rulesLane(async () => {
-    if (!session.isOpen || !await catchUp(session, session.state!.revision))
+    if (!await catchUp(session))
       return false;
     await sendQueue(session);
     return true;

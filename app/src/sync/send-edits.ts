@@ -5,10 +5,11 @@ import type { Failure } from '@/lib/switch-client/failure';
 import type { EditState, QueuedEdit } from '@/stores/types';
 import { isSameRuleBody } from '@light-timer/protocol';
 import { requests } from '@/lib/switch-client/requests';
+import { UNKNOWN_VERSION } from '@/stores/packed-rules';
 import { MAX_EDIT_ATTEMPTS } from '@/stores/types';
-import { catchUp } from './catch-up';
+import { catchUpAfterWrite } from './catch-up';
 import { isActive, reachOf } from './session';
-import { isLockout, recover, showState, tellOnce, write } from './state';
+import { isLockout, markTold, recover, showState, tellOnce, write } from './state';
 
 export function isSameVersion(a: RuleBody | null, b: RuleBody | null): boolean {
   return a && b ? isSameRuleBody(a, b) : a === b;
@@ -63,6 +64,8 @@ function confirm(session: Session, edit: QueuedEdit, { rule, state }: { rule: Ru
   keepRule(session, edit.ruleId, { rule, revision: state.revision });
   update(session, edit.id, () => null);
   followOwnVersion(session, edit, rule);
+  if (!queueOf(session).some(({ switchId }) => switchId === session.id))
+    session.told.delete('edits');
   return { outcome: 'saved', ruleId: edit.ruleId, state };
 }
 
@@ -70,8 +73,7 @@ function countFailure(session: Session, edit: QueuedEdit, { failure, sent }: { f
   const attempts = edit.attempts + (sent && !isLockout(failure) ? 1 : 0);
   const state: EditState = attempts < MAX_EDIT_ATTEMPTS ? { state: 'waiting' } : { state: 'failed', failure };
   update(session, edit.id, latest => inState({ ...latest, attempts }, state));
-  if (!session.awaited.has(edit.id))
-    tellOnce(session, 'edits', failure);
+  (session.awaited.has(edit.id) ? markTold : tellOnce)(session, 'edits', failure);
   void recover(session, failure);
   return { outcome: 'queued', ruleId: edit.ruleId, failure };
 }
@@ -99,7 +101,7 @@ async function deliver(session: Session, edit: QueuedEdit): Promise<EditResult> 
   update(session, edit.id, latest => inState(latest, { state: 'sending' }));
   const reply = await write<State | { rule: Rule; state: State }>(
     session,
-    body ? requests.saveRule(ruleId, body, basedOn) : requests.deleteRule(ruleId, basedOn),
+    body ? requests.saveRule(ruleId, body, basedOn) : requests.deleteRule(ruleId, basedOn ?? UNKNOWN_VERSION),
   );
   if (!reply.ok)
     return reply.theirs === undefined ? countFailure(session, edit, reply) : reconcile(session, edit, reply.theirs);
@@ -107,7 +109,6 @@ async function deliver(session: Session, edit: QueuedEdit): Promise<EditResult> 
   const answer = 'rule' in reply.value ? reply.value : { rule: null, state: reply.value };
   if (reply.alone)
     showState(session, answer.state);
-  session.told.delete('edits');
   return confirm(session, edit, answer);
 }
 
@@ -133,8 +134,6 @@ export async function sendQueue(session: Session): Promise<void> {
     if (result?.outcome === 'queued')
       await session.reading;
   }
-  if (waiting.length > 0 && reachOf(session) === 'online') {
-    await session.reading;
-    await catchUp(session, session.state!.revision);
-  }
+  if (waiting.length > 0)
+    await catchUpAfterWrite(session);
 }

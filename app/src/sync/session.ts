@@ -25,6 +25,7 @@ export type Session = {
   /** The newest read of the state. Older ones give way to it. */
   reading: Promise<boolean> | null;
   writes: { begun: number; underWay: Set<Promise<unknown>> };
+  tapCount: number;
   lastTap: Promise<Result> | null;
   /** Fetching and changing rules or location take turns, so an old list never replaces a newer edit. */
   rulesLane: Lane;
@@ -77,6 +78,7 @@ export function openSession(context: Context, saved: SavedSwitch, wake: (session
     state: null,
     reading: null,
     writes: { begun: 0, underWay: new Set() },
+    tapCount: 0,
     lastTap: null,
     rulesLane: createLane(),
     daysLane: createLane(),

@@ -45,12 +45,16 @@ function keyOf(failure: Failure): string {
   return failure.kind === 'refused' ? failure.code : failure.kind;
 }
 
+export function markTold(session: Session, topic: string, failure: Failure): void {
+  session.told.set(topic, keyOf(failure));
+}
+
 /** Sends a notice, unless the row says it all or the user has had this one already. */
 export function tellOnce(session: Session, topic: string, failure: Failure): void {
   const key = keyOf(failure);
   if (!session.isOpen || key === 'unreachable' || key === 'needsPassword' || session.told.get(topic) === key)
     return;
-  session.told.set(topic, key);
+  markTold(session, topic, failure);
   session.context.notify({ switchId: session.id, failure, byUser: false });
 }
 
@@ -100,7 +104,7 @@ export function recover(session: Session, failure: Failure): Promise<boolean> {
     return Promise.resolve(false);
   if (failure.kind !== 'refused' || isLockout(failure)) {
     session.context.stores.setStatus(session.id, { reach: reachAfter(failure) });
-    session.told.set('state', keyOf(failure));
+    markTold(session, 'state', failure);
   }
   return readState(session);
 }

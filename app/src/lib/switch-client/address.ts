@@ -23,7 +23,7 @@ const MAX_ADDRESS_LENGTH = 500;
 const DEFAULT_PORTS = { http: DEFAULT_PORT, https: 443 };
 const PARTS = /^(?:(https?):\/\/)?([^/?#]*)(\/[^?#]*)?(?:[?#].*)?$/i;
 /** What comes along when the address is copied from a browser or a `curl` line. */
-const PAGE_SUFFIX = new RegExp(`(?:${API_PATH}(?:/.*)?|/sim)?/*$`, 'i');
+const PAGE_SUFFIX = new RegExp(`(?:/sim|/)*(?:${API_PATH}(?:/.*)?)?$`, 'i');
 
 function refuse(error: AddressError): ParsedAddress {
   return { ok: false, error };
@@ -45,8 +45,8 @@ function parse(typed: string, defaultScheme: Scheme): ParsedAddress {
   if (text === '')
     return refuse('empty');
   const parts = PARTS.exec(text);
-  const hasOtherScheme = parts?.[1] === undefined && /^[a-z]+:\//i.test(text);
-  if (!parts || hasOtherScheme || /[\s\\]/.test(text))
+  const hasBadScheme = parts?.[1] === undefined && /^(?:[a-z]+:|https?)\//i.test(text);
+  if (!parts || hasBadScheme || /[\s\\]/.test(text))
     return refuse('malformed');
   if (parts[2]!.includes('@'))
     return refuse('hasCredentials');
@@ -62,7 +62,7 @@ function parse(typed: string, defaultScheme: Scheme): ParsedAddress {
   if (scheme === 'http' && !isLocalHost(host))
     return refuse('notLocal');
 
-  const path = new URL(`http://host${parts[3] ?? ''}`).pathname.replace(PAGE_SUFFIX, '').replace(/\/+$/, '');
+  const path = new URL(`http://host${parts[3] ?? ''}`).pathname.replace(PAGE_SUFFIX, '');
   const isImpliedPort = scheme === 'https' && port === DEFAULT_PORTS.https;
   return { ok: true, url: `${scheme}://${host}${isImpliedPort ? '' : `:${port}`}${path}` };
 }

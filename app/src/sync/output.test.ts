@@ -1,0 +1,129 @@
+import { never, settle, setUpHome, until } from './testing/home';
+
+const home = setUpHome();
+const isToggle = ({ path }) => path === '/output';
+
+describe('a toggle', () => {
+  it('leaves at once, and shows "switching" until the switch has answered', async () => {
+    const { lamp, phone, id } = await home.withSwitch();
+    const done = phone.sync.setOutput(id, 'on');
+    expect(phone.status(id)).toMatchObject({ output: 'off', switching: 'on' });
+    expect(phone.sent).toMatchObject([{ path: '/output', body: { output: 'on', client: expect.any(String), seq: 1 }, headers: { 'X-Device-Id': lamp.deviceId } }]);
+    expect(await done).toBe(true);
+    expect(phone.status(id)).toMatchObject({ output: 'on', mode: 'manual', switching: null });
+    expect((await lamp.sim.relay()).on).toBe(true);
+    expect(phone.takeSent()).toEqual(['PUT /output']);
+  });
+
+  it('ends in the last tap’s state when an earlier one arrives later', async () => {
+    const { lamp, phone, id } = await home.withSwitch();
+    let deliver;
+    home.intercept((sent, forward) => sent.body?.seq === 1 ? new Promise(resolve => deliver = () => resolve(forward())) : undefined);
+    const first = phone.sync.setOutput(id, 'on');
+    await phone.sync.setOutput(id, 'off');
+    deliver();
+    await first;
+    expect(await lamp.sim.relay()).toEqual({ on: false, changes: [] });
+    expect(phone.status(id)).toMatchObject({ output: 'off', switching: null });
+  });
+
+  it('does not show an earlier tap’s late answer', async () => {
+    const { phone, id } = await home.withSwitch();
+    const held = home.holdAnswer(isToggle);
+    const first = phone.sync.setOutput(id, 'on');
+    await until(() => held.release);
+    await phone.sync.setOutput(id, 'off');
+    held.release();
+    await first;
+    expect(phone.status(id).output).toBe('off');
+  });
+
+  it('is not overwritten by an older poll', async () => {
+    const { phone, id } = await home.withSwitch();
+    const held = home.holdAnswer(({ path }) => path === '/state');
+    const polled = phone.sync.refresh(id);
+    await until(() => held.release);
+    await phone.sync.setOutput(id, 'on');
+    const shown = [];
+    phone.stores.status.subscribe(status => shown.push(status[id].output));
+    held.release();
+    await polled;
+    expect(shown).not.toContain('off');
+    expect(phone.status(id).output).toBe('on');
+  });
+
+  it('reads the state again when its answer is lost', async () => {
+    const { lamp, phone, id } = await home.withSwitch();
+    home.intercept((sent, forward) => isToggle(sent) ? forward().then(never) : undefined);
+    const done = phone.sync.setOutput(id, 'on');
+    await until(async () => (await lamp.sim.relay()).on);
+    await phone.clock.advance(5000);
+    expect(await done).toBe(false);
+    await until(() => phone.status(id).reach === 'online');
+    expect(phone.status(id)).toMatchObject({ output: 'on', switching: null });
+    expect(phone.notices).toEqual([{ switchId: id, failure: { kind: 'unreachable' }, byUser: true }]);
+  });
+
+  it('is sent again at once over a connection that broke', async () => {
+    const { phone, id } = await home.withSwitch();
+    home.intercept(() => {
+      home.intercept(null);
+      return Promise.reject(new TypeError('Connection reset'));
+    });
+    expect(await phone.sync.setOutput(id, 'on')).toBe(true);
+    expect(phone.takeSent()).toEqual(['PUT /output', 'GET /id', 'PUT /output']);
+  });
+
+  it('is never replayed after it failed', async () => {
+    const { lamp, phone, id } = await home.withSwitch();
+    await lamp.sim.network('offline');
+    expect(await phone.sync.setOutput(id, 'on')).toBe(false);
+    expect(phone.status(id)).toMatchObject({ reach: 'offline', output: 'off', switching: null });
+    await lamp.sim.network('online');
+    phone.restart();
+    await phone.sync.refresh();
+    expect((await lamp.sim.relay()).changes).toEqual([]);
+  });
+
+  it('is not sent when the app wakes long after the tap', async () => {
+    const { lamp, phone, id } = await home.withSwitch();
+    phone.restart();
+    const held = home.holdAnswer(({ path }) => path === '/id');
+    const done = phone.sync.setOutput(id, 'on');
+    await until(() => held.release);
+    phone.clock.jump(600_000);
+    held.release();
+    expect(await done).toBe(false);
+    expect((await lamp.sim.relay()).changes).toEqual([]);
+  });
+
+  it('passes on the switch’s refusal, and stays online', async () => {
+    const { phone, id } = await home.withSwitch();
+    const error = { code: 'relay', message: 'The relay cannot be driven.' };
+    home.intercept(sent => isToggle(sent) ? Promise.resolve(Response.json({ error }, { status: 500 })) : undefined);
+    await phone.sync.setOutput(id, 'on');
+    expect(phone.notices).toEqual([{ switchId: id, failure: { kind: 'refused', ...error }, byUser: true }]);
+    expect(phone.status(id)).toMatchObject({ reach: 'online', output: 'off', switching: null });
+  });
+
+  it('says nothing, and stores nothing, once its switch is deleted', async () => {
+    const { phone, id } = await home.withSwitch();
+    home.intercept(never);
+    const done = phone.sync.setOutput(id, 'on');
+    await phone.sync.deleteSwitch(id);
+    expect(await done).toBe(false);
+    await settle();
+    expect(phone.notices).toEqual([]);
+    expect(phone.stores.status.getState()).toEqual({});
+  });
+});
+
+describe('back to automatic', () => {
+  it('waits for the toggle before it', async () => {
+    const { lamp, phone, id } = await home.withSwitch();
+    const results = await Promise.all([phone.sync.setOutput(id, 'on'), phone.sync.resumeAutomatic(id)]);
+    expect(results).toEqual([true, true]);
+    expect(phone.status(id)).toMatchObject({ output: 'off', mode: 'auto' });
+    expect((await lamp.sim.relay()).changes.map(({ on }) => on)).toEqual([true, false]);
+  });
+});
