@@ -2,6 +2,7 @@ import type { Info, Location, OutputCommand, Rule, RuleBody, RuleList, State } f
 import type { Hardware } from './hardware/types';
 import type { Store } from './storage/store';
 import type { Place } from './zones/place';
+import { isDeepStrictEqual } from 'node:util';
 import { DAY_MS, formatInstant } from '@light-timer/protocol';
 import { Lamp } from './lamp';
 import { BoundedMap } from './lib/bounded-map';
@@ -13,6 +14,8 @@ import { VERSION } from './version';
 import { covers, hasNewZoneData, loadPlace, loadSystemPlace, properZoneName, reloadPlace } from './zones/place';
 
 const REMEMBERED_CLIENTS = 1000;
+const TICKS_BETWEEN_REPAIRS = 30;
+const LOST_ZONE = 'The switch no longer knows its time zone, and uses the system\'s. Set its location again.';
 
 function placeOf({ latitude, longitude, timeZone }: Location, now: number): Place | null {
   return loadPlace({ latitude, longitude }, timeZone, now);
@@ -28,6 +31,7 @@ export class Controller {
   readonly #relayTurn = createQueue();
   readonly #diskTurn = createQueue();
   readonly #lastSeqs = new BoundedMap<string, number>(REMEMBERED_CLIENTS);
+  #ticks = 0;
 
   constructor(store: Store, hardware: Hardware) {
     this.#store = store;
@@ -66,13 +70,12 @@ export class Controller {
 
   /** Called once a second. */
   async tick(): Promise<void> {
-    this.#store.folder.recountDamage();
-    if (hasNewZoneData(this.place)) {
-      this.#lamp.reach(this.now());
-      this.#moveTo(reloadPlace(this.place, this.now()));
-      // Phones keep the offsets and solar days that they were sent until the revision moves.
-      this.#change(() => this.#store.announceChange(this.#store.revision + 1)).catch(() => {});
-    }
+    const { folder } = this.#store;
+    folder.recountDamage();
+    if (hasNewZoneData(this.place))
+      this.#takeNewZoneData();
+    if (folder.hasWriteProblem() && ++this.#ticks % TICKS_BETWEEN_REPAIRS === 0)
+      void this.#diskTurn(() => this.#store.repair()).then(() => this.storeOverride());
     await this.#relayTurn(() => this.#follow());
   }
 
@@ -138,14 +141,19 @@ export class Controller {
     if (!place)
       throw new Refusal('invalid', `timeZone must be an IANA time zone name, such as Europe/Amsterdam; the switch does not know ${asked.timeZone}.`);
     await this.#diskTurn(async () => {
-      if (JSON.stringify(location) !== JSON.stringify(this.#store.location))
+      if (!isDeepStrictEqual(location, this.#store.location))
         await this.#reschedule(() => this.#store.saveLocation(location), () => this.#moveTo(place));
     });
     await this.settle();
   }
 
-  #change(write: () => Promise<void>): Promise<void> {
-    return this.#diskTurn(() => this.#reschedule(write, () => {}));
+  #takeNewZoneData(): void {
+    const before = this.place.almanac.zone;
+    this.#lamp.reach(this.now());
+    this.#moveTo(reloadPlace(this.place, this.now()));
+    // Phones keep the offsets and solar days that they were sent until the revision moves.
+    if (!isDeepStrictEqual(before, this.place.almanac.zone))
+      void this.#diskTurn(() => this.#reschedule(() => this.#store.announceChange(), () => {}));
   }
 
   async #reschedule(write: () => Promise<void>, apply: () => void): Promise<void> {
@@ -187,7 +195,12 @@ export class Controller {
       nextChange: changeAt === null ? null : { at: formatInstant(zone, changeAt), output: on ? 'off' : 'on' },
       time: formatInstant(zone, now),
       revision: this.#store.revision,
-      problems: [problem, this.#hardware.button?.problem(), ...this.#store.folder.problems()].filter(text => typeof text === 'string'),
+      problems: [
+        problem,
+        this.#hardware.button?.problem(),
+        this.#store.location && !this.place.position && LOST_ZONE,
+        ...this.#store.folder.problems(),
+      ].filter(text => typeof text === 'string'),
     };
   }
 }

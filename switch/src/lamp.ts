@@ -6,8 +6,6 @@ import { hasEnded, outlookAt } from './schedule/override';
 
 /** Keeps the relay where schedule and override want it. The caller moves it one call at a time. */
 export class Lamp {
-  /** The relay's last confirmed state. */
-  on = false;
   problem: string | null = null;
   override: Override | null;
   schedule: Schedule;
@@ -20,6 +18,10 @@ export class Lamp {
     this.schedule = schedule;
     this.override = override;
     this.#checkedAt = override?.since ?? 0;
+  }
+
+  get on(): boolean {
+    return this.#relay.on;
   }
 
   /** Ends the override if its boundary has passed. */
@@ -59,7 +61,6 @@ export class Lamp {
       return;
     try {
       await this.#relay.set(on);
-      this.on = on;
       this.problem = null;
     }
     catch (error) {

@@ -4,7 +4,7 @@ import type { ListenOptions } from './http/server';
 import { Controller } from './controller';
 import { createApi } from './http/api';
 import { Doorkeeper } from './http/doorkeeper';
-import { listen } from './http/server';
+import { listen, serve } from './http/server';
 import { DataFolder } from './storage/data-folder';
 import { claimFolder } from './storage/lock';
 import { Store } from './storage/store';
@@ -57,16 +57,15 @@ export async function startSwitch(options: SwitchOptions): Promise<RunningSwitch
     const controller = new Controller(store, hardware);
     const api = createApi(controller, new Doorkeeper(password));
     const handler = options.extend?.(api, controller) ?? api;
-    const listener = await listen(handler, options);
+    const listener = await listen(serve(handler), options);
     hardware.button?.watch(() => void controller.pressButton());
     await controller.tick();
     const stopTicking = everySecond(controller);
 
     async function stop(): Promise<void> {
       await Promise.all([listener.close(), stopTicking(), hardware.button?.close()]);
-      await hardware.relay.close();
-      await controller.storeOverride();
-      await unlock();
+      const written = controller.storeOverride().then(unlock);
+      await hardware.relay.close().finally(() => written);
     }
     return { port: listener.port, controller, handler, stop };
   }

@@ -1,10 +1,6 @@
 import { messageOf } from '../lib/errors';
 import { VERSION } from '../version';
-import { runDemo } from './demo';
 import { UsageError } from './flags';
-import { runOff } from './off';
-import { runPassword } from './password';
-import { runSwitch } from './switch';
 
 const HELP = `Smart Light Timer ${VERSION}
 
@@ -36,7 +32,13 @@ off                       Turn the relay off and exit
 
 LIGHT_TIMER_PASSWORD in the environment overrides the stored password.`;
 
-const COMMANDS = new Map([['demo', runDemo], ['switch', runSwitch], ['password', runPassword], ['off', runOff]]);
+/** Loaded on demand, so that a running switch holds none of the demo's web server in memory. */
+const COMMANDS = new Map<string, (args: string[]) => Promise<void>>([
+  ['demo', async args => (await import('./demo')).runDemo(args)],
+  ['switch', async args => (await import('./switch')).runSwitch(args)],
+  ['password', async args => (await import('./password')).runPassword(args)],
+  ['off', async args => (await import('./off')).runOff(args)],
+]);
 
 async function main(args: string[]): Promise<void> {
   const [name = 'help', ...rest] = args;

@@ -1,5 +1,4 @@
 import type { RunningSwitch } from '../program';
-import { isIPv6 } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { DEFAULT_PORT } from '@light-timer/protocol';
 import { boardSerial } from '../hardware/board';
@@ -33,7 +32,6 @@ function start(flags: Flags): Promise<RunningSwitch> {
     port: flags.port === undefined ? DEFAULT_PORT : portOf(flags.port),
     password: process.env.LIGHT_TIMER_PASSWORD,
     board: boardSerial(),
-    ownsProcess: true,
   };
 
   if (flags.simulate) {
@@ -73,7 +71,7 @@ export async function runSwitch(args: string[]): Promise<void> {
   const { port, controller } = await starting;
 
   const urls = reachableHosts(flags.host ?? (flags.simulate ? LOOPBACK : undefined))
-    .map(host => `http://${isIPv6(host) ? `[${host}]` : host}:${port}`);
+    .map(host => `http://${host.includes(':') ? `[${host}]` : host}:${port}`);
   console.log([
     `Smart Light Timer ${VERSION}, switch ${controller.deviceId}`,
     ...urls.map(url => `Listening on ${url}`),

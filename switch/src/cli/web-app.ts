@@ -1,20 +1,21 @@
-import type { Handler } from '../http/exchange';
+import type { RequestListener } from 'node:http';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { getRequestListener } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 
 /** Serves the app's web build. Any path that is not a file's is one of the app's own screens. */
-export function webApp(root: string): Handler {
+export function webApp(root: string): RequestListener {
   if (!existsSync(join(root, 'index.html')))
     throw new Error(`The app's web build is missing from ${root}. Make it with: npm run build`);
-  return new Hono()
+  const app = new Hono()
     .use(async (c, next) => {
       c.header('Cache-Control', 'no-cache');
       await next();
     })
     .get('*', serveStatic({ root }))
     .get('*', (c, next) => /\.\w+$/.test(c.req.path) ? c.notFound() : next())
-    .get('*', serveStatic({ root, path: 'index.html' }))
-    .fetch;
+    .get('*', serveStatic({ root, path: 'index.html' }));
+  return getRequestListener(app.fetch);
 }

@@ -71,6 +71,8 @@ export class GpioButton implements Button {
     const onEdge = debounce(onPress);
     createInterface({ input: this.#holder.output }).on('line', edge => onEdge(edge === '1'));
     const recovered = setTimeout(() => this.#problem = null, RETRY_MS);
-    return this.#holder.ended.finally(() => clearTimeout(recovered));
+    const { reason } = await this.#holder.ended;
+    clearTimeout(recovered);
+    return reason;
   }
 }

@@ -15,6 +15,7 @@ function gpiosetArgs(line: Line, address: LineAddress, on: boolean): string[] {
 }
 
 export class GpioRelay implements Relay {
+  on = false;
   readonly #line: Line;
   readonly #turn = createQueue();
   #address: LineAddress | null = null;
@@ -47,11 +48,16 @@ export class GpioRelay implements Relay {
   async #hold(on: boolean): Promise<void> {
     this.#address ??= await findLine(this.#line.name);
     await this.#holder?.release();
-    this.#holder = hold('gpioset', gpiosetArgs(this.#line, this.#address, on));
-    const complaint = await Promise.race([this.#holder.ended, setTimeout(PROOF_MS, null)]);
-    if (complaint !== null) {
+    const holder = hold('gpioset', gpiosetArgs(this.#line, this.#address, on));
+    this.#holder = holder;
+    const earlyEnd = await Promise.race([holder.ended, setTimeout(PROOF_MS, null)]);
+    if (earlyEnd) {
       this.#address = null;
-      throw new Error(complaint);
+      throw new Error(earlyEnd.reason);
     }
+    const before = this.on;
+    this.on = on;
+    // On a busy board, the refusal may come after the time allowed for it.
+    void holder.ended.then(({ gaveUp }) => this.on = gaveUp ? before : this.on);
   }
 }

@@ -1,4 +1,4 @@
-import type { Readable } from 'node:stream';
+import type { Duplex, Readable } from 'node:stream';
 import { execFile, spawn } from 'node:child_process';
 import { promisify } from 'node:util';
 import { codeOf, messageOf } from '../lib/errors';
@@ -12,17 +12,19 @@ export type LineAddress = { version: 1; chip: string; offset: string } | { versi
 /** A running `gpioset` or `gpiomon`, which holds its line for as long as it lives. */
 export type Holder = {
   output: Readable;
-  /** Resolves, with its last words, once it has gone. */
-  ended: Promise<string>;
+  /** `gaveUp`: it exited with an error of its own, rather than being killed. */
+  ended: Promise<{ reason: string; gaveUp: boolean }>;
   isAlive: () => boolean;
   release: () => Promise<void>;
 };
 
 const QUERY_TIMEOUT_MS = 3000;
 
-function reasonOf(tool: string, error: unknown): string {
-  return codeOf(error) === 'ENOENT' ? `${tool} is not installed. Install the gpiod package.` : messageOf(error);
-}
+/**
+ * Becomes the tool, and kills it if our end of descriptor 3 closes without a word, as when this
+ * process is killed. A tool left behind would keep the line from `off` and from the next start.
+ */
+const TETHER = '(read -r _ <&3 || kill -KILL $$) >/dev/null 2>&1 & exec "$@" 3<&-';
 
 function firstLine(text: string): string {
   return text.trim().split('\n')[0]!;
@@ -34,7 +36,7 @@ async function query(tool: string, args: string[], silentFailure: string): Promi
   }
   catch (error) {
     const { stderr = '' } = error as { stderr?: string };
-    throw new Error(typeof codeOf(error) === 'string' ? reasonOf(tool, error) : firstLine(stderr) || silentFailure);
+    throw new Error(codeOf(error) === 'ENOENT' ? `${tool} is not installed. Install the gpiod package.` : firstLine(stderr) || silentFailure);
   }
 }
 
@@ -47,22 +49,19 @@ export async function findLine(name: string): Promise<LineAddress> {
 }
 
 export function hold(tool: string, args: string[]): Holder {
-  const child = spawn(tool, args, { stdio: ['ignore', 'pipe', 'pipe'], env: process.env });
+  const child = spawn('/bin/sh', ['-c', TETHER, 'sh', tool, ...args], { stdio: ['ignore', 'pipe', 'pipe', 'pipe'], env: process.env });
+  const tether = (child.stdio[3] as Duplex).on('error', () => {}).resume();
   let complaint = '';
-  let isAlive = true;
-  child.stderr.on('data', chunk => complaint ||= firstLine(String(chunk)));
-  child.on('error', error => complaint = reasonOf(tool, error));
-  child.on('exit', () => isAlive = false);
-  const ended = new Promise<string>((resolve) => {
-    child.on('close', () => {
-      isAlive = false;
-      resolve(complaint || `${tool} stopped.`);
-    });
+  child.stderr!.on('data', chunk => complaint ||= firstLine(String(chunk)));
+  child.on('error', error => complaint = messageOf(error));
+  child.on('exit', () => tether.end('\n'));
+  const ended: Holder['ended'] = new Promise((resolve) => {
+    child.on('close', code => resolve({ reason: complaint || `${tool} stopped.`, gaveUp: Boolean(code) }));
   });
   return {
-    output: child.stdout,
+    output: child.stdout!,
     ended,
-    isAlive: () => isAlive,
+    isAlive: () => child.exitCode === null && child.signalCode === null,
     async release() {
       // The tools have nothing to tidy up: the kernel frees the line.
       child.kill('SIGKILL');

@@ -1,4 +1,6 @@
 export type Relay = {
+  /** The state that it was last known to take. */
+  readonly on: boolean;
   /** Resolves once the relay is in that state; rejects with the reason why it is not. */
   set: (on: boolean) => Promise<void>;
   /** False until first set, and again when the line has slipped from our hold. */

@@ -1,8 +1,7 @@
 import type { SolarReport } from '@light-timer/protocol';
-import type { Context } from 'hono';
 import type { Controller } from '../controller';
 import type { Doorkeeper } from './doorkeeper';
-import type { Env, Handler } from './exchange';
+import type { Handler } from './exchange';
 import {
   API_PATH,
   dateSchema,
@@ -18,8 +17,9 @@ import {
 import * as z from 'zod/mini';
 import { zoneNames } from '../zones/place';
 import { solarReport } from '../zones/solar-report';
-import { checked, createRoutes, json, readBody } from './exchange';
+import { checked, json, readBody } from './exchange';
 import { guard } from './guard';
+import { route, withConventions } from './routes';
 
 const solarQuerySchema = z.object({
   from: z.optional(dateSchema.check(
@@ -39,39 +39,37 @@ async function solarDays(controller: Controller, query: z.infer<typeof solarQuer
   return controller.place === place ? report : solarDays(controller, query);
 }
 
-function ruleId(c: Context<Env>): string {
-  return checked(ruleIdSchema, c.req.param('id'), 'id');
-}
-
 export function createApi(controller: Controller, doorkeeper: Doorkeeper): Handler {
-  const routes = createRoutes();
-  routes.basePath(API_PATH)
-    .use(guard(controller.deviceId, doorkeeper))
-    .get('/id', c => json(c, { deviceId: controller.deviceId, protocol: PROTOCOL_VERSION }))
-    .get('/info', c => json(c, controller.info()))
-    .get('/state', async c => json(c, await controller.state()))
-    .get('/rules', c => json(c, controller.rules()))
-    .get('/time-zones', c => json(c, { timeZones: zoneNames() }))
-    .get('/solar', async c => json(c, await solarDays(controller, checked(solarQuerySchema, c.req.query(), 'The query'))))
-    .put('/output', async (c) => {
-      await controller.setOutput(await readBody(c, outputCommandSchema));
-      return json(c, await controller.state());
-    })
-    .delete('/override', async (c) => {
+  const routes = route(API_PATH, {
+    'GET /id': () => json({ deviceId: controller.deviceId, protocol: PROTOCOL_VERSION }),
+    'GET /info': () => json(controller.info()),
+    'GET /state': async () => json(await controller.state()),
+    'GET /rules': () => json(controller.rules()),
+    'GET /time-zones': () => json({ timeZones: zoneNames() }),
+    'GET /solar': async (call) => {
+      const query = checked(solarQuerySchema, Object.fromEntries(new URLSearchParams(call.query)), 'The query');
+      return json(await solarDays(controller, query));
+    },
+    'PUT /output': async (call) => {
+      await controller.setOutput(await readBody(call, outputCommandSchema));
+      return json(await controller.state());
+    },
+    'DELETE /override': async () => {
       await controller.clearOverride();
-      return json(c, await controller.state());
-    })
-    .put('/rules/:id', async (c) => {
-      const rule = await controller.saveRule(ruleId(c), await readBody(c, ruleBodySchema), c.req.header('if-match'));
-      return json(c, { rule, state: await controller.state() });
-    })
-    .delete('/rules/:id', async (c) => {
-      await controller.deleteRule(ruleId(c), c.req.header('if-match'));
-      return json(c, await controller.state());
-    })
-    .put('/location', async (c) => {
-      await controller.setLocation(await readBody(c, locationSchema));
-      return json(c, controller.info());
-    });
-  return routes.fetch;
+      return json(await controller.state());
+    },
+    'PUT /rules/:id': async (call, { id }) => {
+      const rule = await controller.saveRule(checked(ruleIdSchema, id, 'id'), await readBody(call, ruleBodySchema), call.headers['if-match']);
+      return json({ rule, state: await controller.state() });
+    },
+    'DELETE /rules/:id': async (call, { id }) => {
+      await controller.deleteRule(checked(ruleIdSchema, id, 'id'), call.headers['if-match']);
+      return json(await controller.state());
+    },
+    'PUT /location': async (call) => {
+      await controller.setLocation(await readBody(call, locationSchema));
+      return json(controller.info());
+    },
+  });
+  return withConventions(guard(routes, controller.deviceId, doorkeeper));
 }

@@ -1,17 +1,26 @@
-import type { HttpBindings } from '@hono/node-server';
 import type { ErrorCode } from '@light-timer/protocol';
-import type { Context } from 'hono';
+import type { IncomingHttpHeaders } from 'node:http';
 import type * as z from 'zod/mini';
 import { Buffer } from 'node:buffer';
-import { Hono } from 'hono';
 import { Refusal } from '../lib/errors';
 
-/** The bindings are absent where the routes are called without a socket. */
-export type Env = { Bindings: Partial<HttpBindings> };
-export type Handler = (request: Request, bindings: Env['Bindings']) => Response | Promise<Response>;
+/** A request. Plain objects stand in for Request and Response, whose loading costs Node 12 MB. */
+export type Call = {
+  method: string;
+  path: string;
+  query: string;
+  headers: IncomingHttpHeaders;
+  /** The peer's IP address. */
+  address: string;
+  body: () => AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
+  /** Resets the connection. */
+  hangUp: () => void;
+};
+
+export type Reply = { status: number; headers: Record<string, string>; body: string };
+export type Handler = (call: Call) => Promise<Reply>;
 
 const MAX_BODY_BYTES = 64 * 1024;
-const LOOPBACK_ORIGIN = /^https?:\/\/(?:localhost|127(?:\.\d{1,3}){3}|\[::1\])(?::\d+)?$/;
 
 const STATUSES: Record<ErrorCode, number> = {
   invalid: 400,
@@ -25,46 +34,12 @@ const STATUSES: Record<ErrorCode, number> = {
   relay: 500,
 };
 
-const PREFLIGHT_HEADERS = {
-  'Access-Control-Allow-Methods': 'GET, PUT, POST, DELETE',
-  'Access-Control-Allow-Headers': 'Authorization, Content-Type, If-Match, X-Device-Id',
-  'Access-Control-Max-Age': '7200',
-};
-
-type Extras = { status?: number; headers?: Record<string, string> };
-
-/** Every answer is made here. Plain-object headers keep the Node adapter on its fast path. */
-export function answer(c: Context<Env>, body: string | null, { status = 200, headers }: Extras): Response {
-  const origin = c.req.header('origin');
-  const all: Record<string, string> = { 'Cache-Control': 'no-store', ...headers };
-  if (origin && LOOPBACK_ORIGIN.test(origin)) {
-    all['Access-Control-Allow-Origin'] = origin;
-    all['Access-Control-Expose-Headers'] = 'Retry-After';
-    if (c.req.method === 'OPTIONS')
-      Object.assign(all, PREFLIGHT_HEADERS);
-  }
-  return new Response(body, { status, headers: all });
+export function json(value: unknown, status = 200): Reply {
+  return { status, headers: { 'Content-Type': 'application/json' }, body: JSON.stringify(value) };
 }
 
-export function json(c: Context<Env>, value: unknown, { status, headers }: Extras = {}): Response {
-  return answer(c, JSON.stringify(value), { status, headers: { 'Content-Type': 'application/json', ...headers } });
-}
-
-export function refuse(c: Context<Env>, { code, message, rule }: Refusal, headers?: Record<string, string>): Response {
-  return json(c, { error: { code, message }, rule }, { status: STATUSES[code], headers });
-}
-
-/** Routes that answer preflights, and every failure in the API's error format. */
-export function createRoutes(): Hono<Env> {
-  return new Hono<Env>()
-    .options('*', c => answer(c, null, { status: 204 }))
-    .notFound(c => refuse(c, new Refusal('notFound', 'The switch has no such call.')))
-    .onError((error, c) => {
-      if (error instanceof Refusal)
-        return refuse(c, error);
-      console.error(error);
-      return json(c, { error: { code: 'internal', message: 'The switch ran into a fault of its own. See its log.' } }, { status: 500 });
-    });
+export function refuse({ code, message, rule }: Refusal): Reply {
+  return json({ error: { code, message }, rule }, STATUSES[code]);
 }
 
 /** `whole` names the value in the message when no field of it is at fault. */
@@ -76,27 +51,27 @@ export function checked<Value>(schema: z.ZodMiniType<Value>, value: unknown, who
   throw new Refusal('invalid', `${path.join('.') || whole} ${message}.`);
 }
 
-async function readBytes(c: Context<Env>): Promise<Buffer> {
-  const tooLarge = (): Refusal => new Refusal('tooLarge', 'The request is over 64 KiB.');
-  if (Number(c.req.header('content-length')) > MAX_BODY_BYTES)
-    throw tooLarge();
-  const body = c.env.incoming?.iterator({ destroyOnReturn: false }) ?? c.req.raw.body ?? [];
+function assertFits(size: number): void {
+  if (size > MAX_BODY_BYTES)
+    throw new Refusal('tooLarge', 'The request is over 64 KiB.');
+}
+
+async function readBytes(call: Call): Promise<Buffer> {
+  assertFits(Number(call.headers['content-length'] ?? 0));
   const chunks: Uint8Array[] = [];
   let size = 0;
-  for await (const chunk of body as AsyncIterable<Uint8Array>) {
-    size += chunk.length;
-    if (size > MAX_BODY_BYTES)
-      throw tooLarge();
+  for await (const chunk of call.body()) {
+    assertFits(size += chunk.length);
     chunks.push(chunk);
   }
   return Buffer.concat(chunks);
 }
 
 /** Reads JSON whatever the content type, since `curl -d` calls it a form. */
-export async function readBody<Value>(c: Context<Env>, schema: z.ZodMiniType<Value>): Promise<Value> {
+export async function readBody<Value>(call: Call, schema: z.ZodMiniType<Value>): Promise<Value> {
   let value: unknown;
   try {
-    value = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(await readBytes(c)));
+    value = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(await readBytes(call)));
   }
   catch (error) {
     throw error instanceof Refusal ? error : new Refusal('invalid', 'The body must be valid JSON, in UTF-8.');

@@ -1,6 +1,5 @@
-import type { Context, MiddlewareHandler } from 'hono';
 import type { Doorkeeper } from './doorkeeper';
-import type { Env } from './exchange';
+import type { Call, Handler } from './exchange';
 import { Buffer } from 'node:buffer';
 import { API_PATH } from '@light-timer/protocol';
 import { Refusal } from '../lib/errors';
@@ -13,33 +12,34 @@ export function clientOf(address: string, forwardedFor: string | undefined): str
   return (forwardedFor && LOOPBACK_ADDRESS.test(address) && forwardedFor.split(',').at(-1)!.trim()) || address;
 }
 
-function passwordOf(c: Context<Env>): string {
-  const encoded = /^basic +(\S+)$/i.exec(c.req.header('authorization') ?? '')?.[1] ?? '';
+function passwordOf(call: Call): string {
+  const encoded = /^basic +(\S+)$/i.exec(call.headers.authorization ?? '')?.[1] ?? '';
   const credentials = Buffer.from(encoded, 'base64').toString();
   const colon = credentials.indexOf(':');
   return colon < 0 ? '' : credentials.slice(colon + 1);
 }
 
 /** Checks for the right switch (409), then a lockout (429), then the password (401). */
-export function guard(deviceId: string, doorkeeper: Doorkeeper): MiddlewareHandler<Env> {
-  return async (c, next) => {
-    if ((c.req.header('x-device-id') || deviceId) !== deviceId)
-      return refuse(c, new Refusal('wrongSwitch', 'A different switch answers at this address.'));
-    if (c.req.path === `${API_PATH}/id`)
-      return next();
+export function guard(handler: Handler, deviceId: string, doorkeeper: Doorkeeper): Handler {
+  return async (call) => {
+    if ((call.headers['x-device-id'] || deviceId) !== deviceId)
+      throw new Refusal('wrongSwitch', 'A different switch answers at this address.');
+    if (call.path === `${API_PATH}/id` || !call.path.startsWith(API_PATH))
+      return handler(call);
 
-    const client = clientOf(c.env.incoming?.socket.remoteAddress ?? '127.0.0.1', c.req.header('x-forwarded-for'));
+    const client = clientOf(call.address, call.headers['x-forwarded-for'] as string | undefined);
     if (doorkeeper.secondsLockedOut(client) === 0) {
-      const password = passwordOf(c);
+      const password = passwordOf(call);
       if (!password)
-        return refuse(c, new Refusal('wrongPassword', 'This call needs the switch\'s password.'));
+        throw new Refusal('wrongPassword', 'This call needs the switch\'s password.');
       const verdict = doorkeeper.knows(password) ? 'right' : await doorkeeper.judge(client, password);
       if (verdict === 'right')
-        return next();
+        return handler(call);
       if (verdict === 'wrong')
-        return refuse(c, new Refusal('wrongPassword', 'Wrong password'));
+        throw new Refusal('wrongPassword', 'Wrong password');
     }
-    const refusal = new Refusal('tooManyTries', 'Too many wrong passwords. Try again in a minute.');
-    return refuse(c, refusal, { 'Retry-After': String(doorkeeper.secondsLockedOut(client)) });
+    const reply = refuse(new Refusal('tooManyTries', 'Too many wrong passwords. Try again in a minute.'));
+    reply.headers['Retry-After'] = String(doorkeeper.secondsLockedOut(client));
+    return reply;
   };
 }

@@ -1,16 +1,15 @@
+import type { RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Handler } from './exchange';
+import { Buffer } from 'node:buffer';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { getRequestListener } from '@hono/node-server';
 import { codeOf } from '../lib/errors';
 
 export type ListenOptions = {
   /** All interfaces if absent. */
   host?: string;
   port: number;
-  /** Swaps the global Request and Response for lighter ones: only for a process of our own. */
-  ownsProcess?: boolean;
 };
 
 export type Listener = { port: number; close: () => Promise<void> };
@@ -30,11 +29,28 @@ function explained(error: unknown, { host, port }: ListenOptions): unknown {
   return message ? Object.assign(new Error(message), { code: codeOf(error) }) : error;
 }
 
-export async function listen(handler: Handler, options: ListenOptions): Promise<Listener> {
-  const listener = getRequestListener(
-    handler as Parameters<typeof getRequestListener>[0],
-    { overrideGlobalObjects: options.ownsProcess ?? false },
-  );
+export function serve(handler: Handler): RequestListener {
+  return async (request, response) => {
+    const [path, query = ''] = request.url!.split('?') as [string, string?];
+    const { status, headers, body } = await handler({
+      method: request.method!,
+      path,
+      query,
+      headers: request.headers,
+      address: request.socket.remoteAddress ?? '',
+      // A body that is refused halfway must leave the connection open for the refusal.
+      body: () => request.iterator({ destroyOnReturn: false }),
+      hangUp: () => request.socket.resetAndDestroy(),
+    });
+    if (body)
+      headers['Content-Length'] = String(Buffer.byteLength(body));
+    response.writeHead(status, headers).end(body);
+    if (!request.complete)
+      request.resume();
+  };
+}
+
+export async function listen(listener: RequestListener, options: ListenOptions): Promise<Listener> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, listener);
   await once(server.listen(options.port, options.host), 'listening').catch((error) => {
     throw explained(error, options);

@@ -25,6 +25,8 @@ export class Schedule {
   readonly #almanac: Almanac;
   readonly #seed: string;
   readonly #plans = new Map<Day, DayPlan>();
+  /** Polls ask the same question for a minute on end. */
+  #lastSearch: { after: Minute; limit: Minute; change: number | null } | null = null;
 
   /** `seed` makes this switch's random patterns differ from another's. */
   constructor(rules: Iterable<Rule>, almanac: Almanac, seed: string) {
@@ -41,6 +43,7 @@ export class Schedule {
   }
 
   remove(id: string): void {
+    this.#lastSearch = null;
     const rule = this.#rules.get(id);
     if (!rule)
       return;
@@ -56,6 +59,17 @@ export class Schedule {
 
   /** When the output first differs from what it is at `after`. */
   nextChange(after: number, limit: number): number | null {
+    if (this.#lastSearch?.after !== minuteOf(after) || this.#lastSearch.limit !== minuteOf(limit))
+      this.#lastSearch = { after: minuteOf(after), limit: minuteOf(limit), change: this.#searchChange(after, limit) };
+    return this.#lastSearch.change;
+  }
+
+  /** The next start or end of any rule's window. */
+  nextBoundary(after: number, limit: number): number | null {
+    return this.#earliest(after, limit, (plan, from) => plan.firstBoundary(from));
+  }
+
+  #searchChange(after: number, limit: number): number | null {
     if (!this.isOn(after))
       return this.#earliest(after, limit, (plan, from) => plan.firstLit(from));
     let minute = minuteOf(after);
@@ -66,11 +80,6 @@ export class Schedule {
       minute = until;
     }
     return instantWithin(minute, limit);
-  }
-
-  /** The next start or end of any rule's window. */
-  nextBoundary(after: number, limit: number): number | null {
-    return this.#earliest(after, limit, (plan, from) => plan.firstBoundary(from));
   }
 
   /** How far any one date's plan keeps the lamp on from `minute`. */

@@ -1,11 +1,12 @@
 import type { Controller } from '../controller';
 import type { SimulatedClock, SimulatedHardware } from '../hardware/simulated';
-import type { Handler } from '../http/exchange';
+import type { Handler, Reply } from '../http/exchange';
 import type { Network } from './network';
 import { setImmediate } from 'node:timers/promises';
 import { DAY_MS, formatInstant, instantSchema } from '@light-timer/protocol';
 import * as z from 'zod/mini';
-import { answer, createRoutes, json, readBody } from '../http/exchange';
+import { json, readBody } from '../http/exchange';
+import { route, withConventions } from '../http/routes';
 import { Refusal } from '../lib/errors';
 import { createQueue } from '../lib/queue';
 import { across, networkSchema } from './network';
@@ -40,43 +41,41 @@ export function withSimulator(api: Handler, controller: Controller, hardware: Si
   const clockTurn = createQueue();
   let network: Network = { state: 'online' };
 
-  async function status(): Promise<object> {
+  async function status(): Promise<Reply> {
+    const state = await controller.state();
     await controller.storeOverride();
-    return { ...await controller.state(), timeZone: controller.place.timeZone, network };
+    return json({ ...state, timeZone: controller.place.timeZone, network });
   }
 
-  const controls = createRoutes()
-    .get('/sim', c => answer(c, SIMULATOR_PAGE, { headers: { 'Content-Type': 'text/html; charset=utf-8' } }))
-    .get('/sim/status', async c => json(c, await status()))
-    .get('/sim/relay', (c) => {
+  const controls = withConventions(route('', {
+    'GET /sim': () => ({ status: 200, headers: { 'Content-Type': 'text/html; charset=utf-8' }, body: SIMULATOR_PAGE }),
+    'GET /sim/status': status,
+    'GET /sim/relay': () => {
       const changes = relay.changes().map(({ at, on }) => ({ at: formatInstant(controller.place.almanac.zone, at), on }));
-      return json(c, { on: relay.on, changes });
-    })
-    .post('/sim/button', async (c) => {
+      return json({ on: relay.on, changes });
+    },
+    'POST /sim/button': async () => {
       await controller.pressButton();
-      return json(c, await status());
-    })
-    .put('/sim/network', async (c) => {
-      network = await readBody(c, networkSchema);
-      return json(c, await status());
-    })
-    .put('/sim/clock', async (c) => {
-      const { time } = await readBody(c, clockSchema);
+      return status();
+    },
+    'PUT /sim/network': async (call) => {
+      network = await readBody(call, networkSchema);
+      return status();
+    },
+    'PUT /sim/clock': async (call) => {
+      const { time } = await readBody(call, clockSchema);
       await clockTurn(() => {
         clock.set(Date.parse(time));
         return controller.tick();
       });
-      return json(c, await status());
-    })
-    .post('/sim/advance', async (c) => {
-      const { to } = await readBody(c, advanceSchema);
+      return status();
+    },
+    'POST /sim/advance': async (call) => {
+      const { to } = await readBody(call, advanceSchema);
       await clockTurn(() => clock.hold(() => advance(controller, clock, Date.parse(to))));
-      return json(c, await status());
-    });
+      return status();
+    },
+  }));
 
-  return (request, bindings) => {
-    if (/^\w+:\/\/[^/]+\/sim\b/.test(request.url))
-      return controls.fetch(request, bindings);
-    return (network.state === 'online' && !network.delayMs ? api : across(network, api))(request, bindings);
-  };
+  return call => call.path.startsWith('/sim') ? controls(call) : across(network, api)(call);
 }

@@ -6,30 +6,26 @@ import * as z from 'zod/mini';
 const MAX_DELAY_MS = 600_000;
 const delayError = { error: `must be a number from 0 to ${MAX_DELAY_MS}` };
 
-export const NETWORK_STATES = ['online', 'offline', 'silent', 'loseAnswers'] as const;
-
 export const networkSchema = z.object({
-  state: oneOf(NETWORK_STATES),
+  state: oneOf(['online', 'offline', 'silent', 'loseAnswers']),
   delayMs: z.optional(z.number(delayError).check(z.gte(0, delayError), z.lte(MAX_DELAY_MS, delayError))),
 }, { error: 'must be a JSON object' });
 export type Network = z.infer<typeof networkSchema>;
 
 /** The API as seen across a network in the given state. */
 export function across({ state, delayMs }: Network, api: Handler): Handler {
-  return async (request, bindings) => {
-    if (state === 'offline' && !bindings.incoming)
-      throw new TypeError('The connection was reset.');
+  return async (call) => {
     if (state === 'offline')
-      bindings.incoming!.socket.resetAndDestroy();
+      call.hangUp();
     if (state === 'offline' || state === 'silent')
       return new Promise(() => {});
 
-    const response = await api(request, bindings);
+    const reply = await api(call);
     // A browser would not send the request itself without the answer to its preflight.
-    if (request.method === 'OPTIONS')
-      return response;
+    if (call.method === 'OPTIONS')
+      return reply;
     if (delayMs)
       await setTimeout(delayMs, undefined, { ref: false });
-    return state === 'loseAnswers' ? new Promise(() => {}) : response;
+    return state === 'loseAnswers' ? new Promise(() => {}) : reply;
   };
 }

@@ -1,11 +1,11 @@
-import type * as z from 'zod/mini';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { rename } from 'node:fs/promises';
+import { access, constants, rename } from 'node:fs/promises';
 import { basename, dirname, join, resolve, sep } from 'node:path';
 import { codeOf, messageOf, Refusal } from '../lib/errors';
 import { makeFolder, removeDurably, writeDurably } from './durable';
+import { seal, unseal } from './envelope';
 
-const FORMAT_VERSION = 1;
+const AS_TEXT = { encoding: 'utf8' } as const;
 const DAMAGED_FOLDER = 'damaged';
 const SPARE_SUFFIX = '.spare';
 
@@ -17,17 +17,7 @@ const DISK_FAULTS: Record<string, string> = {
   EPERM: 'it may not write to its data folder',
 };
 
-function parseJson(text: string): { version?: unknown } | null {
-  try {
-    // An editor may have left a byte-order mark, which `trim` takes off.
-    return JSON.parse(text.trim());
-  }
-  catch {
-    return null;
-  }
-}
-
-/** Versioned JSON files, and what has gone wrong with them. Names are relative to the folder. */
+/** The folder's files, and what has gone wrong with them. Names are relative to the folder. */
 export class DataFolder {
   readonly path: string;
   /** Read and found damaged, but not yet moved out of the way. */
@@ -46,6 +36,15 @@ export class DataFolder {
 
   hasNewDamage(): boolean {
     return this.#damaged.size > 0;
+  }
+
+  hasWriteProblem(): boolean {
+    return this.#writeProblem !== null;
+  }
+
+  /** Finds a read-only disk without writing to it. */
+  checkWritable(): Promise<void> {
+    return this.#change('.', path => access(path, constants.W_OK));
   }
 
   problems(): string[] {
@@ -70,35 +69,36 @@ export class DataFolder {
   }
 
   /** Null if the file is absent or damaged. Changes nothing on disk. */
-  read<Value>(name: string, schema: z.ZodMiniType<Value>): Value | null {
-    let json = null;
+  read<Value>(name: string): Value | null {
+    const path = this.path + sep + name;
+    let text = '';
     try {
-      json = parseJson(readFileSync(this.path + sep + name, 'utf8'));
+      text = readFileSync(path, AS_TEXT);
     }
     catch (error) {
       if (codeOf(error) === 'ENOENT')
         return null;
       if (codeOf(error) === 'EACCES')
-        throw new Error(`This user may not read ${join(this.path, name)}. Run as the folder's owner.`);
+        throw new Error(`This user may not read ${path}. Run as the folder's owner.`);
     }
-    if (typeof json?.version === 'number' && json.version > FORMAT_VERSION)
-      throw new Error(`${join(this.path, name)} was written by a newer version of smart-light-timer. Update the program.`);
-    const value = json?.version === FORMAT_VERSION ? schema.safeParse(json).data : undefined;
-    if (value === undefined)
+    const { isNewer, data } = unseal(text);
+    if (isNewer)
+      throw new Error(`${path} was written by a newer version of smart-light-timer. Update the program.`);
+    if (!data)
       this.markDamaged(name);
-    return value ?? null;
+    return data as Value ?? null;
   }
 
   /** For a file that everything else depends on. */
-  readWithSpare<Value>(name: string, schema: z.ZodMiniType<Value>): Value | null {
-    const spare = this.read(name + SPARE_SUFFIX, schema);
-    return this.read(name, schema) ?? spare;
+  readWithSpare<Value>(name: string): Value | null {
+    const spare = this.read<Value>(name + SPARE_SUFFIX);
+    return this.read<Value>(name) ?? spare;
   }
 
   write(name: string, value: object): Promise<void> {
     return this.#change(name, async (path) => {
       await makeFolder(dirname(path));
-      await writeDurably(path, `${JSON.stringify({ version: FORMAT_VERSION, ...value })}\n`);
+      await writeDurably(path, seal(value));
       this.#writeProblem = null;
     });
   }

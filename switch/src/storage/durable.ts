@@ -1,8 +1,6 @@
 import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
-export const TEMPORARY_SUFFIX = '.tmp';
-
 async function syncFolder(path: string): Promise<void> {
   // Windows cannot sync a folder.
   if (process.platform === 'win32')
@@ -19,7 +17,7 @@ export async function makeFolder(path: string): Promise<void> {
 
 /** After a power cut the file is either as it was or as given; once this resolves, as given. */
 export async function writeDurably(path: string, text: string): Promise<void> {
-  const temporary = path + TEMPORARY_SUFFIX;
+  const temporary = `${path}.tmp`;
   try {
     const file = await open(temporary, 'w', 0o600);
     try {

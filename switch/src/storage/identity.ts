@@ -1,17 +1,9 @@
-import type { DataFolder } from './data-folder';
 import { createHash, randomBytes } from 'node:crypto';
-import { identitySchema } from '@light-timer/protocol';
-import * as z from 'zod/mini';
 
-export const DEVICE_FILE = 'device.json';
 const ID_LENGTH = 32;
 
-export const deviceSchema = z.object({ deviceId: identitySchema.shape.deviceId, board: z.nullable(z.string()) });
-export type Device = z.infer<typeof deviceSchema>;
-
-export function readDevice(folder: DataFolder): Device | null {
-  return folder.readWithSpare(DEVICE_FILE, deviceSchema);
-}
+/** `board` is the serial number of the board on which the id was made. */
+export type Device = { deviceId: string; board: string | null };
 
 /** `stored` itself, unless it is missing or came from another board. */
 export function deviceOnBoard(stored: Device | null, board: string | null): Device {

@@ -1,7 +1,6 @@
 import type { DataFolder } from './data-folder';
 import { Buffer } from 'node:buffer';
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
-import * as z from 'zod/mini';
 
 export const PASSWORD_FILE = 'password.json';
 export const MIN_PASSWORD_LENGTH = 8;
@@ -10,9 +9,8 @@ export const MIN_PASSWORD_LENGTH = 8;
 const COST = { N: 2 ** 14, r: 8, p: 1 };
 const HASH_BYTES = 32;
 
-const hex = z.string().check(z.regex(/^[0-9a-f]{64}$/));
-const storedPasswordSchema = z.object({ salt: hex, scrypt: hex });
-export type StoredPassword = z.infer<typeof storedPasswordSchema>;
+/** Both in hexadecimal. */
+export type StoredPassword = { salt: string; scrypt: string };
 
 function hash(password: string, salt: string): Promise<Buffer> {
   return new Promise((resolve, reject) => {
@@ -25,7 +23,7 @@ export async function matchesStored(guess: string, stored: StoredPassword): Prom
 }
 
 export function readPassword(folder: DataFolder): StoredPassword | null {
-  return folder.readWithSpare(PASSWORD_FILE, storedPasswordSchema);
+  return folder.readWithSpare(PASSWORD_FILE);
 }
 
 export async function writePassword(folder: DataFolder, password: string): Promise<void> {

@@ -3,22 +3,20 @@ import type { Override } from '../schedule/override';
 import type { DataFolder } from './data-folder';
 import type { Device } from './identity';
 import type { StoredPassword } from './password-file';
-import { locationSchema, ruleSchema } from '@light-timer/protocol';
-import * as z from 'zod/mini';
-import { DEVICE_FILE, deviceOnBoard, readDevice } from './identity';
+import { deviceOnBoard } from './identity';
 import { PASSWORD_FILE, readPassword } from './password-file';
 
 const RULES_FOLDER = 'rules';
+const DEVICE_FILE = 'device.json';
 const LOCATION_FILE = 'location.json';
 const OVERRIDE_FILE = 'override.json';
 /** Keeps the counters for changes that leave no file of their own, such as a deletion. */
 const COUNTERS_FILE = 'counters.json';
 const RECOVERY_JUMP = 1_000_000;
 
-const ruleFileSchema = z.object({ revision: z.int(), rule: ruleSchema });
-const locationFileSchema = z.object({ revision: z.int(), location: locationSchema });
-const overrideFileSchema = z.object({ on: z.boolean(), since: z.int() });
-const countersFileSchema = z.object({ revision: z.int(), lastUpdatedAt: z.int() });
+type RuleFile = { revision: number; rule: Rule };
+type LocationFile = { revision: number; location: Location };
+type CountersFile = { revision: number; lastUpdatedAt: number };
 
 /** Capitals are marked, since some file systems take `a` and `A` for one name. */
 function ruleFile(id: string): string {
@@ -38,49 +36,51 @@ export class Store {
   override: Override | null;
   revision: number;
   lastUpdatedAt: number;
-  readonly #isNewDevice: boolean;
+  #needsRewrite: boolean;
 
   constructor(folder: DataFolder, board: string | null) {
-    const storedDevice = readDevice(folder);
-    const counters = folder.read(COUNTERS_FILE, countersFileSchema);
-    const located = folder.readWithSpare(LOCATION_FILE, locationFileSchema);
+    const storedDevice = folder.readWithSpare<Device>(DEVICE_FILE);
+    const counters = folder.read<CountersFile>(COUNTERS_FILE);
+    const located = folder.readWithSpare<LocationFile>(LOCATION_FILE);
     this.folder = folder;
     this.device = deviceOnBoard(storedDevice, board);
-    this.#isNewDevice = this.device !== storedDevice;
     this.password = readPassword(folder);
-    this.override = folder.read(OVERRIDE_FILE, overrideFileSchema);
+    this.override = folder.read<Override>(OVERRIDE_FILE);
     this.location = located?.location ?? null;
     this.revision = Math.max(counters?.revision ?? 0, located?.revision ?? 0);
     this.lastUpdatedAt = counters?.lastUpdatedAt ?? 0;
     this.#readRules();
+    this.#needsRewrite = folder.hasNewDamage() || this.device !== storedDevice;
+    // The lost file may have held the highest revision, or an earlier jump: go past any that a phone has seen.
+    if (folder.hasNewDamage())
+      this.revision = Math.max(this.revision + RECOVERY_JUMP, Date.now());
   }
 
-  /** Writes what reading showed to be missing. The switch runs on if the disk refuses. */
+  /** Writes what reading showed to be missing, or the disk refused earlier. A sound folder is left untouched. */
   async repair(): Promise<void> {
     const { folder, location, password, revision } = this;
-    const isDamaged = folder.hasNewDamage();
     try {
-      if (isDamaged) {
-        // The lost file may have held the highest revision, or an earlier jump: go past any that a phone has seen.
-        await this.announceChange(Math.max(revision + RECOVERY_JUMP, Date.now()));
+      await folder.checkWritable();
+      if (this.#needsRewrite || folder.hasWriteProblem())
+        await this.#writeCounters(revision);
+      if (this.#needsRewrite) {
         await folder.setDamageAside();
+        await folder.writeWithSpare(DEVICE_FILE, this.device);
         if (location)
           await folder.writeWithSpare(LOCATION_FILE, { revision, location });
         if (password)
           await folder.writeWithSpare(PASSWORD_FILE, password);
+        this.#needsRewrite = false;
       }
-      if (isDamaged || this.#isNewDevice)
-        await folder.writeWithSpare(DEVICE_FILE, this.device);
     }
     catch {
-      // The folder reports it among its problems.
+      // The switch runs on, and the folder reports it among its problems.
     }
   }
 
   /** Makes phones reload after a change that came from outside, and so cannot be refused. */
-  async announceChange(revision: number): Promise<void> {
-    this.revision = revision;
-    await this.#writeCounters(revision);
+  async announceChange(): Promise<void> {
+    await this.#writeCounters(++this.revision).catch(() => {});
   }
 
   async saveRule(rule: Rule): Promise<void> {
@@ -122,7 +122,7 @@ export class Store {
       if (!name.endsWith('.json') || name.startsWith('.'))
         continue;
       const file = `${RULES_FOLDER}/${name}`;
-      const stored = this.folder.read(file, ruleFileSchema);
+      const stored = this.folder.read<RuleFile>(file);
       if (stored && ruleFile(stored.rule.id) === file)
         this.#keepRule(stored.rule, stored.revision);
       else if (stored)

@@ -1,3 +1,4 @@
+import type { Handler } from '../http/exchange';
 import type { Network } from '../simulator/network';
 import { Buffer } from 'node:buffer';
 import { mkdtemp, rm } from 'node:fs/promises';
@@ -34,6 +35,23 @@ export function send(method: string, url: string, body?: unknown, headers: Recor
         .catch(reject);
     }).on('error', reject).end(typeof body === 'string' ? body : JSON.stringify(body));
   });
+}
+
+async function fetchFrom(handler: Handler, request: Request): Promise<Response> {
+  const { pathname, search } = new URL(request.url);
+  const sent = new Uint8Array(await request.arrayBuffer());
+  const { body, ...head } = await handler({
+    method: request.method,
+    path: pathname,
+    query: search,
+    headers: Object.fromEntries(request.headers),
+    address: '127.0.0.1',
+    body: () => [sent],
+    hangUp: () => {
+      throw new TypeError('The connection was reset.');
+    },
+  });
+  return new Response(body || null, head);
 }
 
 /** Calls to a switch at `url`, wherever it runs. */
@@ -75,7 +93,7 @@ export async function startTestSwitch(options: TestSwitchOptions = {}) {
     dataDir,
     ...switchClient(url, password),
     /** The real routes, /sim too, without a socket. Rejects while `offline`; never settles while `silent`. */
-    fetch: async (request: Request): Promise<Response> => running.handler(request, {}),
+    fetch: (request: Request) => fetchFrom(running.handler, request),
     /** Same folder and port; a standing clock keeps its time. The relay's log and the network state start afresh. */
     async restart() {
       await running.stop();

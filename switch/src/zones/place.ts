@@ -54,7 +54,8 @@ export function hasNewZoneData(place: Place): boolean {
   return place.stamp !== zoneFileStamp(place.timeZone);
 }
 
-/** The same place with its zone read afresh; as it was, should the zone have gone from the system. */
+/** The same place with its zone read afresh, or with the offsets it had if the zone has gone from the system. */
 export function reloadPlace(place: Place, around: number): Place {
-  return loadPlace(place.position, place.timeZone, around) ?? place;
+  return loadPlace(place.position, place.timeZone, around)
+    ?? { ...place, from: -Infinity, to: Infinity, stamp: zoneFileStamp(place.timeZone) };
 }

@@ -6,19 +6,20 @@ import { covers, reloadPlace } from './place';
 
 const OFFSET_MARGIN_DAYS = 3;
 
-/** Gives way after every day, so that a long range holds up no command and no button press. */
+/** Gives way after every event, so that a long range holds up no command and no button press. */
 export async function solarReport(place: Place, first: Day, count: number): Promise<SolarReport> {
   const { almanac } = covers(place, first * DAY_MS) ? place : reloadPlace(place, first * DAY_MS);
   const { zone } = almanac;
 
   const days: SolarReport['days'] = [];
   for (let day = first; day < first + count; day++) {
-    const events = SOLAR_EVENTS.map((event) => {
+    const events = [];
+    for (const event of SOLAR_EVENTS) {
       const at = almanac.eventOn(day, event);
-      return [event, at === null ? null : formatInstant(zone, at)];
-    });
+      events.push([event, at === null ? null : formatInstant(zone, at)]);
+      await setImmediate();
+    }
     days.push({ date: dateOfDay(day), events: Object.fromEntries(events) });
-    await setImmediate();
   }
 
   const start = instantOfWallTime(zone, first - OFFSET_MARGIN_DAYS, 0);

@@ -1,0 +1,33 @@
+import { clockOfMinutes, ruleBodySchema, SOLAR_EVENTS } from '@light-timer/protocol';
+import fc from 'fast-check';
+
+const upTo = (min: number, max: number) => fc.integer({ min, max });
+
+export const anyPoint = fc.oneof(
+  upTo(0, 1439).map(minutes => ({ kind: 'clock', clock: clockOfMinutes(minutes) })),
+  // Where clocks skip and repeat, and where days meet.
+  fc.constantFrom('00:00', '01:30', '02:00', '02:30', '23:59').map(clock => ({ kind: 'clock', clock })),
+  { weight: 2, arbitrary: fc.record({ kind: fc.constant('solar'), event: fc.constantFrom(...SOLAR_EVENTS), offsetMin: upTo(-180, 180) }) },
+);
+
+const anyRange = fc.tuple(upTo(1, 60), upTo(0, 60)).map(([min, spread]) => [min, min + spread]);
+export const steadyAction = fc.constant({ type: 'steady' });
+export const fixedAction = fc.record({ type: fc.constant('fixed'), onMin: upTo(1, 90), offMin: upTo(1, 90) });
+export const randomAction = fc.record({ type: fc.constant('random'), onMinMax: anyRange, offMinMax: anyRange });
+
+export function anyRule(action: fc.Arbitrary<object> = fc.oneof(steadyAction, fixedAction, randomAction)) {
+  return fc.record({
+    name: fc.string({ maxLength: 20 }),
+    enabled: upTo(0, 9).map(draw => draw < 9),
+    weekdays: fc.oneof(fc.constant([1, 2, 3, 4, 5, 6, 7]), fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 })),
+    start: anyPoint,
+    end: anyPoint,
+    action,
+    overnight: fc.constantFrom(undefined, true, false),
+  }).map(body => ruleBodySchema.parse(body));
+}
+
+/** The same rules for the same seed, of every kind. */
+export function variedRules(count: number, seed: number) {
+  return fc.sample(anyRule(), { numRuns: count, seed, unbiased: true });
+}
