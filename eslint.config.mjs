@@ -21,7 +21,7 @@ export default antfu(
     typescript: true,
     markdown: false,
     stylistic: { indent: 2, quotes: 'single', semi: true },
-    ignores: ['**/fixtures/**', 'app/uniwind-types.d.ts'],
+    ignores: ['**/fixtures/**', 'app/src/uniwind-types.d.ts'],
   },
   {
     rules: {

@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useId } from 'react';
+import { Pressable, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useColors } from './colors';
+import { Text } from './text';
+
+function Wash(): ReactElement {
+  const { accent } = useColors();
+  const id = useId();
+  return (
+    <View aria-hidden className="pointer-events-none absolute inset-0">
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={accent} stopOpacity="0.18" />
+            <Stop offset="1" stopColor={accent} stopOpacity="0" />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" rx="11" fill={`url(#${id})`} />
+      </Svg>
+    </View>
+  );
+}
+
+type Props = {
+  name: string;
+  picture: ReactNode;
+  status: ReactNode;
+  state: string;
+  detail: string;
+  control: ReactNode;
+  footer?: ReactNode;
+  lit: boolean;
+  unreachable: boolean;
+  onPress: () => void;
+};
+
+/** A switch or a group on Home. The control lies beside the card's own button, not inside it. */
+export function DeviceCard({ name, picture, status, state, detail, control, footer, lit, unreachable, onPress }: Props): ReactElement {
+  return (
+    <View role="group" aria-label={name} className={`mb-3 rounded-xl border ${unreachable ? 'border-dashed border-outline bg-veil' : 'border-device-line bg-device shadow-card'}`}>
+      {lit && <Wash />}
+      <Pressable role="button" onPress={onPress} className="min-h-30 justify-between gap-3 p-3 active:opacity-60">
+        <View className="flex-row items-center gap-3 pr-13">
+          {picture}
+          <View className="flex-1">
+            <Text variant="strong" numberOfLines={2}>{name}</Text>
+            {status}
+          </View>
+        </View>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-1">
+          <Text variant="header">{state}</Text>
+          <Text variant="label" tone="soft" className="shrink">{detail}</Text>
+        </View>
+      </Pressable>
+      {footer ? <View className="px-3 pb-3">{footer}</View> : null}
+      <View className="absolute top-3 right-3">{control}</View>
+    </View>
+  );
+}

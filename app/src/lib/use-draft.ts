@@ -1,0 +1,63 @@
+import { useForm, useStore } from '@tanstack/react-form';
+import { useMemo, useState } from 'react';
+
+export type FieldErrors<Values> = Partial<Record<keyof Values, string>>;
+type TextKey<Values> = { [Key in keyof Values]: Values[Key] extends string ? Key : never }[keyof Values];
+export type TextBinding = { value: string; error: string | undefined; onChangeText: (text: string) => void; onBlur: () => void };
+
+export type Draft<Values> = {
+  values: Values;
+  /** Only those of fields that the user has left, or all once `check` was called. */
+  errors: FieldErrors<Values>;
+  isChanged: boolean;
+  change: (change: Partial<Values> | ((values: Values) => Partial<Values>)) => void;
+  bind: (key: TextKey<Values>) => TextBinding;
+  /** Shows the errors of these fields, or of all, and says whether they are free of them. */
+  check: (keys?: (keyof Values)[]) => boolean;
+  /** Takes the present values as the saved ones. */
+  markSaved: (values: Values) => void;
+};
+
+/** A form of flat values whose errors follow every change, but show only when the user is done with a field. */
+export function useDraft<Values extends Record<string, unknown>>(
+  initial: () => Values,
+  findErrors: (values: Values) => FieldErrors<Values>,
+): Draft<Values> {
+  const [saved, setSaved] = useState(initial);
+  const form = useForm({ defaultValues: saved as Record<string, unknown> });
+  const values = useStore(form.store, state => state.values) as Values;
+  const [revealed, setRevealed] = useState<readonly (keyof Values)[]>([]);
+  const errors = useMemo(
+    () => Object.fromEntries(Object.entries(findErrors(values)).filter(([key, error]) => error && revealed.includes(key))) as FieldErrors<Values>,
+    [findErrors, values, revealed],
+  );
+
+  const reveal = (keys: (keyof Values)[]): void => setRevealed(shown => [...new Set([...shown, ...keys])]);
+  const change: Draft<Values>['change'] = (changed) => {
+    for (const [key, value] of Object.entries(typeof changed === 'function' ? changed(form.state.values as Values) : changed))
+      form.setFieldValue(key, () => value, { dontValidate: true });
+  };
+
+  return {
+    values,
+    errors,
+    isChanged: JSON.stringify(values) !== JSON.stringify(saved),
+    change,
+    bind: key => ({
+      value: values[key] as string,
+      error: errors[key],
+      onChangeText: text => change({ [key]: text } as Partial<Values>),
+      // An error that appeared under an empty field would move the next one away from the finger.
+      onBlur: () => values[key] !== '' && reveal([key]),
+    }),
+    check: (keys = Object.keys(values)) => {
+      reveal(keys);
+      const found = findErrors(values);
+      return keys.every(key => !found[key]);
+    },
+    markSaved: (present) => {
+      setSaved(present);
+      form.reset(present);
+    },
+  };
+}
