@@ -5,6 +5,7 @@ import { MINUTE_MS, minutesOfClock, weekdayOf } from './calendar';
 import { instantOfWallTime } from './zone';
 
 export type RuleTimes = Pick<RuleBody, 'start' | 'end' | 'overnight'>;
+export type RuleSchedule = RuleTimes & { enabled: boolean; weekdays: readonly number[] };
 
 /** Start included, end excluded, in epoch milliseconds. */
 export type Window = { start: number; end: number };
@@ -59,7 +60,7 @@ export function resolveTimes(times: RuleTimes, day: Day, almanac: Almanac): Reso
 }
 
 /** The window in which a rule acts for `day`, or null if it does not run that day. */
-export function windowOn(rule: RuleBody, day: Day, almanac: Almanac): Window | null {
+export function windowOn(rule: RuleSchedule, day: Day, almanac: Almanac): Window | null {
   if (!rule.enabled || !rule.weekdays.includes(weekdayOf(day)))
     return null;
   const resolution = resolveTimes(rule, day, almanac);

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '@/navigation/routes';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
+import { SaveButtons } from '@/components/ui/save-buttons';
+import { Header, Screen, ScrollBody } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { EventPairs } from '@/features/solar/event-pairs';
+import { useToday } from '@/features/solar/use-today';
+import { NetworkBanner } from '@/features/switches/network-banner';
+import { useIsConnected, useSavedSwitch } from '@/features/switches/use-switch';
+import { ZoneMismatchNotice } from './location-notices';
+import { useLocationForm } from './use-location-form';
+import { ZoneField } from './zone-field';
+
+export function LocationScreen({ route, navigation }: ScreenProps<'Location'>): ReactElement {
+  const { switchId } = route.params;
+  const { t } = useTranslation();
+  const { draft, zones, busy, phoneProblem, isSaved, bindCoordinate, fillFromPhone, save } = useLocationForm(switchId);
+  const today = useToday(switchId);
+  const switchName = useSavedSwitch(switchId)?.name;
+  const isConnected = useIsConnected();
+
+  return (
+    <Screen>
+      <Header title={t('location.title')} subtitle={switchName} />
+      <NetworkBanner />
+      <ScrollBody
+        scrollToEndOn={isSaved}
+        footer={isSaved
+          ? <Button look="primary" label={t('common.done')} onPress={() => navigation.goBack()} />
+          : <SaveButtons disabled={!isConnected} busy={busy === 'saving'} onSave={save} />}
+      >
+        <Text tone="soft" className="px-1">{t('location.intro')}</Text>
+        <Button look="dark" icon="crosshairs-gps" label={t('location.usePhone')} busy={busy === 'locating'} onPress={fillFromPhone} />
+        {phoneProblem !== null && <Notice tone="caution" message={phoneProblem} />}
+        <ZoneField field={draft.bind('timeZone')} zones={zones} />
+        {(['latitude', 'longitude'] as const).map(axis => (
+          // iOS number pads have no minus sign; Android falls back to its full keyboard.
+          <TextField key={axis} label={t(`location.${axis}`)} hint={t(`location.${axis}Hint`)} keyboardType="numbers-and-punctuation" {...bindCoordinate(axis)} />
+        ))}
+        {isSaved && (
+          <Card role="status" className="gap-3 p-4">
+            <Text variant="strong" tone="good">{t('location.saved')}</Text>
+            {today?.hasLocation ? <EventPairs today={today} count={1} /> : <Text tone="soft">{t('solar.notLoaded')}</Text>}
+            <ZoneMismatchNotice switchId={switchId} />
+          </Card>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import type { RuleDraft } from './rule-draft';
+import type { Draft } from '@/lib/use-draft';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/card';
+import { CheckRow } from '@/components/ui/row';
+import { TextField } from '@/components/ui/text-field';
+
+const ACTIONS = [
+  { type: 'steady', icon: 'lightbulb-on-outline', fields: [] },
+  { type: 'fixed', icon: 'square-wave', fields: [['onMin', 'offMin']] },
+  { type: 'random', icon: 'dice-5-outline', fields: [['onLeast', 'onMost'], ['offLeast', 'offMost']] },
+] as const;
+
+export function ActionCard({ draft }: { draft: Draft<RuleDraft> }): ReactElement {
+  const { t } = useTranslation();
+  const chosen = ACTIONS.find(({ type }) => type === draft.values.action)!;
+  return (
+    <Card className="py-1">
+      <View role="radiogroup" aria-label={t('action.title')}>
+        {ACTIONS.map(({ type, icon }) => (
+          <CheckRow key={type} role="radio" icon={icon} label={t(`action.${type}`)} detail={t(`action.hint.${type}`)} checked={type === chosen.type} onPress={() => draft.change({ action: type })} />
+        ))}
+      </View>
+      {chosen.fields.map(pair => (
+        <View key={pair[0]} className="flex-row gap-2 px-3 pt-1 pb-2">
+          {pair.map(key => <TextField key={key} inset label={t(`action.field.${key}`)} inputMode="numeric" className="flex-1" {...draft.bind(key)} />)}
+        </View>
+      ))}
+    </Card>
+  );
+}

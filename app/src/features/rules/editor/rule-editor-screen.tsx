@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '@/navigation/routes';
+import { useTranslation } from 'react-i18next';
+import { ListCard, SectionTitle } from '@/components/ui/card';
+import { ToggleRow } from '@/components/ui/row';
+import { SaveButtons } from '@/components/ui/save-buttons';
+import { Header, Screen, ScrollBody } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { FieldError, TextField } from '@/components/ui/text-field';
+import { NoLocationNotice } from '@/features/location/location-notices';
+import { NetworkBanner } from '@/features/switches/network-banner';
+import { useIsConnected, useSavedSwitch, useSwitchInfo } from '@/features/switches/use-switch';
+import { useOtherZone } from '@/features/switches/use-switch-clock';
+import { ActionCard } from './action-card';
+import { OverlapNotice } from './overlap-notice';
+import { OvernightCard } from './overnight-card';
+import { PointCard } from './point-card';
+import { RulePreview } from './rule-preview';
+import { useOutlook } from './use-outlook';
+import { useRuleEditor } from './use-rule-editor';
+import { WeekdayChips } from './weekday-chips';
+import { YearCard } from './year-card';
+
+export function RuleEditorScreen({ route }: ScreenProps<'RuleEditor'>): ReactElement {
+  const { switchId, ruleId } = route.params;
+  const { t } = useTranslation();
+  const { draft, isBusy, changePoint, save, remove } = useRuleEditor(switchId, ruleId);
+  const { values, errors } = draft;
+  const outlook = useOutlook(values, switchId, ruleId);
+  const { today, times, survey, traded } = outlook;
+  const switchName = useSavedSwitch(switchId)?.name;
+  const otherZone = useOtherZone(switchId);
+  const isConnected = useIsConnected();
+  const lacksLocation = useSwitchInfo(switchId)?.position === null && [values.start.kind, values.end.kind].includes('solar');
+
+  return (
+    <Screen>
+      <Header title={t(ruleId ? 'editor.editTitle' : 'rules.add')} subtitle={switchName} />
+      <NetworkBanner />
+      <ScrollBody
+        footer={(
+          <>
+            <RulePreview values={values} errors={errors} outlook={outlook} />
+            <SaveButtons disabled={!isConnected} busy={isBusy} onSave={save} onDelete={remove} />
+          </>
+        )}
+      >
+        {lacksLocation && <NoLocationNotice switchId={switchId} />}
+        {otherZone && <Text variant="caption" tone="soft" className="text-center">{t('clock.zone', { zone: otherZone })}</Text>}
+        {(['start', 'end'] as const).map(side => (
+          <PointCard key={side} side={side} point={values[side]} error={errors[side]} today={today} onChange={change => changePoint(side, change)} onBlur={() => draft.check([side])} />
+        ))}
+        <SectionTitle title={t('editor.weekdays')} />
+        <WeekdayChips weekdays={values.weekdays} onChange={weekdays => draft.change({ weekdays })} />
+        <FieldError error={errors.weekdays} />
+        {today && times && survey && (
+          <>
+            <SectionTitle title={t('year.title')} aside={t('year.hint')} />
+            <YearCard times={times} weekdays={values.weekdays} survey={survey} today={today} />
+          </>
+        )}
+        {(traded !== null || values.overnight !== null) && <OvernightCard traded={traded} overnight={values.overnight} onChange={overnight => draft.change({ overnight })} />}
+        <SectionTitle title={t('action.title')} />
+        <ActionCard draft={draft} />
+        <OverlapNotice others={outlook.overlaps.found} action={values.action} />
+        <TextField label={t('name.label')} placeholder={t('common.optional')} autoCapitalize="sentences" {...draft.bind('name')} />
+        <ListCard>
+          <ToggleRow label={t('editor.enabled')} on={values.enabled} onChange={enabled => draft.change({ enabled })} />
+        </ListCard>
+      </ScrollBody>
+    </Screen>
+  );
+}
