@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '@/navigation/routes';
+import type { Group } from '@/stores/types';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, RoundButton } from '@/components/ui/button';
+import { Card, CardSlice, SectionTitle } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ActionBar, Header, Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { NetworkBanner } from '@/features/switches/network-banner';
+import { useServices } from '@/lib/services-context';
+import { navigator } from '@/navigation/routes';
+import { MemberRow } from './member-row';
+import { RunFailureNotice } from './run-failure-notice';
+import { useGroupControl, useSavedGroup } from './use-group';
+
+function GroupDetail({ group }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  const { sync } = useServices();
+  const control = useGroupControl(group);
+
+  // "Switched" is news only for a moment; failures stay until they are dealt with.
+  const forgetSuccess = useEffectEvent(() => {
+    if (control.tally.failed + control.tally.switching === 0)
+      sync.dismissGroupRun(group.id);
+  });
+  useEffect(() => forgetSuccess(), []);
+
+  return (
+    <Screen>
+      <Header
+        title={group.name}
+        action={<RoundButton icon="pencil-outline" label={t('groups.editTitle')} onPress={() => navigator.navigate('GroupEditor', { groupId: group.id })} />}
+      />
+      <NetworkBanner />
+      <FlashList
+        data={group.memberIds}
+        keyExtractor={id => id}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
+        renderItem={({ item, index }) => (
+          <CardSlice isFirst={index === 0} isLast={index === group.memberIds.length - 1}>
+            <MemberRow switchId={item} result={control.run?.results[item]} />
+          </CardSlice>
+        )}
+        ListHeaderComponent={(
+          <View className="gap-3 pb-3">
+            <Text aria-live="polite" variant="title" className="py-4 text-center">{control.summary}</Text>
+            <SectionTitle title={t('groups.membersTitle')} aside={control.membership} />
+          </View>
+        )}
+        ListEmptyComponent={<Card><EmptyState icon="lightbulb-group-outline" title={t('groups.noMembers')} message={t('groups.noMembersHint')} /></Card>}
+      />
+      <ActionBar>
+        <RunFailureNotice groupId={group.id} control={control} />
+        <View className="flex-row gap-2">
+          <Button look="primary" icon="power" label={t('groups.allOn')} disabled={!control.canSwitch} className="flex-1" onPress={() => control.switchAll('on')} />
+          <Button look="dark" icon="power-off" label={t('groups.allOff')} disabled={!control.canSwitch} className="flex-1" onPress={() => control.switchAll('off')} />
+        </View>
+      </ActionBar>
+    </Screen>
+  );
+}
+
+export function GroupDetailScreen({ route }: ScreenProps<'GroupDetail'>): ReactElement | null {
+  const group = useSavedGroup(route.params.groupId);
+  return group ? <GroupDetail group={group} /> : null;
+}

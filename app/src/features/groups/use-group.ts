@@ -1,0 +1,55 @@
+import type { Output } from '@light-timer/protocol';
+import type { Group, GroupRun } from '@/stores/types';
+import { useStore } from 'zustand';
+import { isOn } from '@/features/switches/describe-status';
+import { useIsConnected } from '@/features/switches/use-switch';
+import { haptics } from '@/lib/haptics';
+import { t } from '@/lib/i18n';
+import { useServices } from '@/lib/services-context';
+
+type Tally = { switching: number; switched: number; failed: number };
+
+export type GroupControl = {
+  onCount: number;
+  /** "2 of 3 on". A member that does not answer is not counted as on. */
+  summary: string;
+  /** "3 members · 1 not answering". */
+  membership: string;
+  run: GroupRun | undefined;
+  tally: Tally;
+  canSwitch: boolean;
+  switchAll: (output: Output) => void;
+  retry: () => void;
+};
+
+function tallyRun(run: GroupRun | undefined): Tally {
+  const tally = { switching: 0, switched: 0, failed: 0 };
+  for (const { state } of Object.values(run?.results ?? {}))
+    tally[state]++;
+  return tally;
+}
+
+export function useSavedGroup(groupId: string | undefined): Group | undefined {
+  return useStore(useServices().stores.groups, groups => groups.find(({ id }) => id === groupId));
+}
+
+export function useGroupControl({ id, memberIds }: Group): GroupControl {
+  const { stores, sync } = useServices();
+  const onCount = useStore(stores.status, status => memberIds.filter(member => isOn(status[member])).length);
+  const awayCount = useStore(stores.status, status => memberIds.filter(member => !['online', 'checking'].includes(status[member]?.reach ?? '')).length);
+  const run = useStore(stores.groupRuns, runs => runs[id]);
+  const isConnected = useIsConnected();
+
+  const feelOutcome = (): void => tallyRun(stores.groupRuns.getState()[id]).failed > 0 ? haptics.failure() : haptics.success();
+  const members = t('groups.members', { count: memberIds.length });
+  return {
+    onCount,
+    summary: t('groups.onCount', { on: onCount, total: memberIds.length }),
+    membership: awayCount > 0 ? t('groups.withAway', { members, away: awayCount }) : members,
+    run,
+    tally: tallyRun(run),
+    canSwitch: isConnected && memberIds.length > 0,
+    switchAll: output => void sync.switchGroup(id, output).then(feelOutcome),
+    retry: () => void sync.retryGroup(id).then(feelOutcome),
+  };
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import type { Group, SavedSwitch } from '@/stores/types';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button, RoundButton } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { PillTabs } from '@/components/ui/pill-tabs';
+import { PageTitle, Screen } from '@/components/ui/screen';
+import { GroupCard } from '@/features/groups/group-card';
+import { NetworkBanner } from '@/features/switches/network-banner';
+import { SwitchCard } from '@/features/switches/switch-card';
+import { useRefresh } from '@/features/switches/use-refresh';
+import { useIsConnected } from '@/features/switches/use-switch';
+import { useServices } from '@/lib/services-context';
+import { navigator } from '@/navigation/routes';
+import { useTabBarClearance } from '@/navigation/tab-bar';
+import { DamageNotice } from './damage-notice';
+
+const TABS = {
+  switches: { icon: 'ceiling-light-outline', editor: 'SwitchForm' },
+  groups: { icon: 'lightbulb-group-outline', editor: 'GroupEditor' },
+} as const;
+
+function renderCard({ item }: { item: SavedSwitch | Group }): ReactElement {
+  return 'memberIds' in item ? <GroupCard group={item} /> : <SwitchCard saved={item} />;
+}
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { stores } = useServices();
+  const [tab, setTab] = useState<keyof typeof TABS>('switches');
+  const switches = useStore(stores.switches);
+  const groups = useStore(stores.groups);
+  const isConnected = useIsConnected();
+  const refresh = useRefresh();
+  const clearance = useTabBarClearance();
+
+  const items = tab === 'switches' ? switches : groups;
+  const add = { label: t(`home.${tab}.add`), disabled: !isConnected, onPress: () => navigator.navigate(TABS[tab].editor, {}) };
+  return (
+    <Screen>
+      <PageTitle title={t('home.title')}>
+        {switches.length > 0 && <RoundButton icon="refresh" label={t('common.refresh')} busy={refresh.refreshing} disabled={!isConnected} onPress={refresh.onRefresh} />}
+        {items.length > 0 && <RoundButton icon="plus" {...add} />}
+      </PageTitle>
+      <NetworkBanner />
+      <PillTabs
+        tabs
+        label={t('home.title')}
+        value={tab}
+        onChange={setTab}
+        options={(['switches', 'groups'] as const).map(value => ({ value, label: t(`home.${value}.title`) }))}
+        className="mx-4 mb-2"
+      />
+      <FlashList<SavedSwitch | Group>
+        key={tab}
+        {...refresh}
+        data={items}
+        keyExtractor={item => item.id}
+        renderItem={renderCard}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4, paddingBottom: clearance }}
+        ListHeaderComponent={DamageNotice}
+        ListEmptyComponent={(
+          <EmptyState icon={TABS[tab].icon} title={t(`home.${tab}.empty`)} message={t(`home.${tab}.emptyHint`)}>
+            <Button look="primary" icon="plus" {...add} />
+          </EmptyState>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { Services } from '@/lib/services-context';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ColorsProvider } from '@/components/ui/colors';
+import { QuestionHost } from '@/components/ui/question-host';
+import { ToastHost } from '@/components/ui/toast';
+import { ServicesContext } from '@/lib/services-context';
+
+export function Providers({ services, children }: { services: Services; children: ReactNode }): ReactElement {
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <ColorsProvider>
+              <View className="flex-1 items-center bg-page">
+                <View className="w-full max-w-130 flex-1 overflow-hidden">
+                  <QuestionHost>{children}</QuestionHost>
+                  <ToastHost />
+                </View>
+              </View>
+            </ColorsProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

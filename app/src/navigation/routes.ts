@@ -1,0 +1,16 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { createNavigationContainerRef } from '@react-navigation/native';
+
+export type Routes = {
+  Tabs: undefined;
+  SwitchForm: { switchId?: string };
+  SwitchDetail: { switchId: string };
+  RuleEditor: { switchId: string; ruleId?: string };
+  Location: { switchId: string };
+  GroupDetail: { groupId: string };
+  GroupEditor: { groupId?: string };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const navigator = createNavigationContainerRef<Routes>();

@@ -1,0 +1,55 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/ui/icon';
+import { MAX_BAR_TEXT_SCALE, Text } from '@/components/ui/text';
+
+const TAB_WIDTH = 112;
+const BAR_HEIGHT = 64;
+const INSET = 16;
+const SLIDE_MS = 280;
+
+const TABS = [
+  { name: 'Home', label: 'home.title', icon: 'home' },
+  { name: 'Settings', label: 'settings.title', icon: 'cog' },
+] as const;
+
+/** The room that a tab's content leaves at its end, to scroll clear of the floating bar. */
+export function useTabBarClearance(): number {
+  return useSafeAreaInsets().bottom + BAR_HEIGHT + 2 * INSET;
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { index: active } = state;
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(active * TAB_WIDTH, { duration: SLIDE_MS }) }],
+  }));
+  return (
+    <View role="tablist" className="absolute flex-row self-center rounded-full border border-line bg-card p-1 shadow-float" style={{ bottom: Math.max(insets.bottom, INSET) }}>
+      <Animated.View style={[{ position: 'absolute', top: 4, left: 4, width: TAB_WIDTH }, slide]}>
+        <View className="h-14 rounded-full bg-accent-tint" />
+      </Animated.View>
+      {TABS.map(({ name, label, icon }, index) => {
+        const tone = index === active ? 'accent-ink' : 'soft';
+        return (
+          <Pressable
+            key={name}
+            role="tab"
+            aria-label={t(label)}
+            aria-selected={index === active}
+            onPress={() => navigation.navigate(name)}
+            className="h-14 items-center justify-center active:opacity-60"
+            style={{ width: TAB_WIDTH }}
+          >
+            <Icon name={index === active ? icon : `${icon}-outline`} size={28} tone={tone} />
+            <Text variant="caption" tone={tone} maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>{t(label)}</Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
