@@ -6,6 +6,8 @@ import { findLine, hold } from './gpio-tools';
 
 /** `gpioset` reports no success, but exits at once if it cannot have the line. */
 const PROOF_MS = 150;
+/** After a refusal, long enough for even a very busy board to refuse again. */
+const WARY_PROOF_MS = 1000;
 
 function gpiosetArgs(line: Line, address: LineAddress, on: boolean): string[] {
   const polarity = line.activeLow ? ['--active-low'] : [];
@@ -20,6 +22,7 @@ export class GpioRelay implements Relay {
   readonly #turn = createQueue();
   #address: LineAddress | null = null;
   #holder: Holder | null = null;
+  #wasRefused = false;
   #isClosed = false;
 
   constructor(line: Line) {
@@ -50,7 +53,8 @@ export class GpioRelay implements Relay {
     await this.#holder?.release();
     const holder = hold('gpioset', gpiosetArgs(this.#line, this.#address, on));
     this.#holder = holder;
-    const earlyEnd = await Promise.race([holder.ended, setTimeout(PROOF_MS, null)]);
+    const earlyEnd = await Promise.race([holder.ended, setTimeout(this.#wasRefused ? WARY_PROOF_MS : PROOF_MS, null)]);
+    this.#wasRefused = earlyEnd !== null;
     if (earlyEnd) {
       this.#address = null;
       throw new Error(earlyEnd.reason);
@@ -58,6 +62,11 @@ export class GpioRelay implements Relay {
     const before = this.on;
     this.on = on;
     // On a busy board, the refusal may come after the time allowed for it.
-    void holder.ended.then(({ gaveUp }) => this.on = gaveUp ? before : this.on);
+    void holder.ended.then(({ gaveUp }) => {
+      if (gaveUp) {
+        this.on = before;
+        this.#wasRefused = true;
+      }
+    });
   }
 }

@@ -1,0 +1,100 @@
+import { infoSchema, ruleListSchema, savedRuleSchema, solarReportSchema, stateSchema } from '@light-timer/protocol';
+import { send } from '../testing';
+import { aSwitch } from '../testing/harness';
+import { AMSTERDAM, rule } from '../testing/rules';
+
+const EVENING = rule('18:00', '23:00');
+let lamp;
+beforeEach(async () => {
+  lamp = await aSwitch({ clock: '2027-01-08T12:00:00+01:00' });
+  await lamp.api('PUT', '/location', AMSTERDAM);
+});
+
+it('answers in the protocol\'s shapes, never to be cached', async () => {
+  savedRuleSchema.parse((await lamp.api('PUT', '/rules/evening', EVENING)).body);
+  for (const [path, schema] of Object.entries({ '/info': infoSchema, '/state': stateSchema, '/rules': ruleListSchema, '/solar': solarReportSchema })) {
+    const { body, headers } = await lamp.api('GET', path);
+    expect(schema.parse(body)).toEqual(body);
+    expect(headers['cache-control']).toBe('no-store');
+  }
+  expect(await lamp.api('GET', '/nothing')).toMatchObject({ status: 404, body: { error: { code: 'notFound' } }, headers: { 'cache-control': 'no-store' } });
+});
+
+it('raises the revision by one for each change, and not for a repeat', async () => {
+  const revisions = [];
+  const writes = [['PUT', '/rules/a', EVENING], ['PUT', '/location', { ...AMSTERDAM, latitude: 0 }], ['PUT', '/output', { output: 'on' }], ['DELETE', '/rules/a']];
+  for (const write of writes.flatMap(write => [write, write])) {
+    expect((await lamp.api(...write)).status).toBe(200);
+    await lamp.restart();
+    revisions.push((await lamp.api('GET', '/state')).body.revision);
+  }
+  expect(revisions).toEqual([2, 2, 3, 3, 3, 3, 4, 4]);
+});
+
+it('never issues an updatedAt twice, even across a deletion and a restart', async () => {
+  const first = (await lamp.api('PUT', '/rules/a', EVENING)).body.rule;
+  await lamp.api('DELETE', '/rules/a');
+  await lamp.restart();
+  const second = (await lamp.api('PUT', '/rules/a', EVENING)).body.rule;
+  expect([first.updatedAt, second.updatedAt]).toEqual(['2027-01-08T12:00:00.000+01:00', '2027-01-08T12:00:00.001+01:00']);
+});
+
+it('refuses an edit of a rule that another phone changed or deleted', async () => {
+  const seen = { 'if-match': `"${(await lamp.api('PUT', '/rules/a', EVENING)).body.rule.updatedAt}"` };
+  const theirs = (await lamp.api('PUT', '/rules/a', rule('19:00', '23:00'), seen)).body.rule;
+  const conflict = rule => ({ status: 412, body: { error: { code: 'conflict' }, rule } });
+
+  expect(await lamp.api('PUT', '/rules/a', rule('20:00', '23:00'), seen)).toMatchObject(conflict(theirs));
+  expect(await lamp.api('DELETE', '/rules/a', undefined, seen)).toMatchObject(conflict(theirs));
+  expect((await lamp.api('PUT', '/rules/a', rule('19:00', '23:00'), seen)).body.rule).toEqual(theirs);
+  await lamp.api('DELETE', '/rules/a');
+  expect(await lamp.api('PUT', '/rules/a', EVENING, seen)).toMatchObject(conflict(null));
+  expect((await lamp.api('DELETE', '/rules/a', undefined, seen)).status).toBe(200);
+});
+
+it('gives saves that arrive together a revision each', async () => {
+  const ids = ['a', 'A', '__proto__', 'constructor', '-'];
+  await Promise.all(ids.map(id => lamp.api('PUT', `/rules/${id}`, EVENING)));
+  await lamp.restart();
+  const { revision, rules } = (await lamp.api('GET', '/rules')).body;
+  expect([revision, rules.map(({ id }) => id).sort()]).toEqual([6, ids.sort()]);
+});
+
+it('ignores a toggle that a later one from the same client has overtaken', async () => {
+  const toggle = async (output, client, seq) => (await lamp.api('PUT', '/output', { output, client, seq })).body.output;
+  expect(await toggle('on', 'phone', 2)).toBe('on');
+  expect(await toggle('off', 'phone', 1)).toBe('on');
+  expect(await toggle('off', 'tablet', 1)).toBe('off');
+  expect(await toggle('on', 'phone', 2)).toBe('off');
+});
+
+it.each([
+  ['PUT', '/rules/a', { ...EVENING, weekdays: [] }, 'weekdays'],
+  ['PUT', '/rules/a', { ...EVENING, start: { kind: 'solar', event: 'sunset', offsetMin: 181 } }, 'start.offsetMin'],
+  ['PUT', '/rules/a', { ...EVENING, action: { type: 'random', onMinMax: [30, 10], offMinMax: [1, 2] } }, 'action.onMinMax'],
+  ['PUT', '/rules/a', '{"name":', 'The body'],
+  ['PUT', '/rules/a', 'null', 'The body'],
+  ['PUT', '/rules/..%2Fdevice', EVENING, 'id'],
+  ['PUT', '/output', { output: true }, 'output'],
+  ['PUT', '/location', { ...AMSTERDAM, latitude: 91 }, 'latitude'],
+  ['GET', '/solar?days=371', undefined, 'days'],
+  ['GET', '/solar?from=2027-02-30', undefined, 'from'],
+  ['GET', '/solar?from=9999-12-31', undefined, 'from'],
+])('names the fault in %s %s, and changes nothing (%#)', async (method, path, body, field) => {
+  const { status, body: { error } } = await lamp.api(method, path, body);
+  expect([status, error.code, error.message.slice(0, field.length + 1)]).toEqual([400, 'invalid', `${field} `]);
+  expect((await lamp.api('GET', '/state')).body).toMatchObject({ revision: 1, mode: 'auto' });
+});
+
+it('reads a body with a byte-order mark, and refuses one over 64 KiB', async () => {
+  expect((await lamp.api('PUT', '/output', '\uFEFF{"output":"on"}\r\n')).body.output).toBe('on');
+  for (const headers of [{}, { 'transfer-encoding': 'chunked' }])
+    expect(await lamp.api('PUT', '/rules/a', { ...EVENING, name: 'x'.repeat(66_000) }, headers)).toMatchObject({ status: 413, body: { error: { code: 'tooLarge' } } });
+});
+
+it('allows CORS for loopback origins only', async () => {
+  const preflight = async origin => (await send('OPTIONS', `${lamp.url}/api/v1/output`, undefined, { origin })).headers;
+  expect(await preflight('http://localhost:8080')).toMatchObject({ 'access-control-allow-origin': 'http://localhost:8080', 'access-control-max-age': '7200' });
+  for (const origin of ['https://example.com', 'http://localhost.example.com', 'http://127.0.0.1.example.com', 'null'])
+    expect(await preflight(origin)).not.toHaveProperty('access-control-allow-origin');
+});

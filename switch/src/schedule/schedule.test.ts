@@ -1,0 +1,115 @@
+import { DAY_MS, dayOfDate, MINUTE_MS, windowOn } from '@light-timer/protocol';
+import fc from 'fast-check';
+import { anyRule } from '../testing/arbitraries';
+import { aSwitch, eventually } from '../testing/harness';
+import { AMSTERDAM, rule, TROMSO } from '../testing/rules';
+import { loadPlace } from '../zones/place';
+import { patternOf } from './pattern';
+import { Schedule } from './schedule';
+
+const REYKJAVIK = { latitude: 64.1466, longitude: -21.9426, timeZone: 'Atlantic/Reykjavik' };
+const APIA = { latitude: -13.8333, longitude: -171.7667, timeZone: 'Pacific/Apia' };
+const FIXED = { action: { type: 'fixed', onMin: 20, offMin: 30 } };
+const RANDOM = { action: { type: 'random', onMinMax: [5, 8], offMinMax: [20, 22] } };
+
+/** The relay's changes, as `06-22 00:04 on`, in the day and a half from `clock`. */
+async function changesFrom(clock, rules, { location = AMSTERDAM, lamp = null } = {}) {
+  lamp ??= await aSwitch({ clock });
+  await lamp.api('PUT', '/location', location);
+  for (const [index, body] of rules.entries())
+    await lamp.api('PUT', `/rules/rule-${index}`, body);
+  await lamp.sim.advance(new Date(Date.parse(clock) + 1.5 * DAY_MS).toISOString());
+  return (await lamp.sim.relay()).changes.map(({ at, on }) => `${at.slice(5, 10)} ${at.slice(11, 16)} ${on ? 'on' : 'off'}`);
+}
+
+it.each([
+  ['a sunset after midnight', '2027-06-21T12:00:00Z', REYKJAVIK, [rule('sunset', '02:00', { weekdays: [1] })], ['06-22 00:04 on', '06-22 02:00 off']],
+  ['a zone a day ahead of its longitude', '2027-01-08T00:00:00+13:00', APIA, [rule('sunset', '23:00', { weekdays: [5] })], ['01-08 19:00 on', '01-08 23:00 off']],
+  ['the midnight sun', '2027-06-21T12:00:00Z', TROMSO, [rule('sunset', '23:59')], []],
+  ['a sunrise before the start', '2027-06-21T05:40:00+02:00', AMSTERDAM, [rule('06:00', 'sunrise', { weekdays: [1] })], ['06-21 06:00 on', '06-22 05:18 off']],
+  ['the choice to stay off', '2027-06-21T05:40:00+02:00', AMSTERDAM, [rule('06:00', 'sunrise', { overnight: false })], []],
+  ['a start in the skipped hour', '2027-03-27T12:00:00Z', AMSTERDAM, [rule('02:30', '03:15')], ['03-28 03:00 on', '03-28 03:15 off']],
+  ['the repeated hour', '2027-10-30T12:00:00Z', AMSTERDAM, [rule('02:00', '02:30')], ['10-31 02:00 on', '10-31 02:30 off']],
+  ['a start-up in yesterday\'s window', '2027-01-09T00:23:00+01:00', AMSTERDAM, [rule('22:00', '01:00', { weekdays: [5] })], ['01-09 00:23 on', '01-09 01:00 off']],
+  ['whole days in a row', '2027-01-08T12:00:00+01:00', AMSTERDAM, [rule('07:00', '07:00')], ['01-08 12:00 on']],
+  ['a pattern that a steady rule touches', '2027-01-08T00:00:00+01:00', AMSTERDAM, [rule('18:00', '19:00', FIXED), rule('19:00', '20:00')], ['01-08 18:00 on', '01-08 18:20 off', '01-08 18:50 on', '01-08 20:00 off']],
+])('handles %s', async (_name, clock, location, rules, expected) => {
+  expect(await changesFrom(clock, rules, { location })).toEqual(expected);
+});
+
+it('draws random patterns by switch and date, and the same ones after a restart', async () => {
+  const clock = '2027-01-08T00:00:00+01:00';
+  const rules = [rule('01:00', '11:00', RANDOM)];
+  const lamp = await aSwitch({ clock });
+  const changes = await changesFrom(clock, rules, { lamp });
+  const [first, second] = ['01-08', '01-09'].map(date => changes.filter(change => change.startsWith(date)).map(change => change.slice(6)));
+  expect(first).not.toEqual(second);
+  expect(await changesFrom(clock, rules)).not.toEqual(changes);
+
+  await lamp.sim.clock(clock);
+  await lamp.restart();
+  expect(await changesFrom(clock, rules, { lamp })).toEqual(changes);
+});
+
+it('draws every length in a random pattern\'s ranges, and no other', () => {
+  const pattern = patternOf(RANDOM.action, 'seed');
+  const lengths = on => [...new Set(Array.from({ length: 200 }).fill(pattern(on)))].sort();
+  expect([lengths(true), lengths(false)]).toEqual([[5, 6, 7, 8], [20, 21, 22]]);
+});
+
+it('is right at once after a clock jump, and replays nothing', async () => {
+  const lamp = await aSwitch({ clock: '1970-01-01T12:00:00Z' });
+  await lamp.api('PUT', '/location', AMSTERDAM);
+  await lamp.api('PUT', '/rules/evening', rule('18:00', '23:00'));
+  await lamp.sim.clock('2027-07-01T18:30:00+02:00');
+  await lamp.sim.clock('2027-07-01T17:59:59+02:00');
+  expect((await lamp.sim.relay()).changes).toEqual([
+    { at: '2027-07-01T18:30:00+02:00', on: true },
+    { at: '2027-07-01T17:59:59+02:00', on: false },
+  ]);
+});
+
+it('switches by itself while the clock runs', async () => {
+  const lamp = await aSwitch();
+  await lamp.api('PUT', '/location', AMSTERDAM);
+  await lamp.sim.clock('2027-07-01T12:00:00+02:00');
+  await lamp.api('PUT', '/rules/evening', rule('18:00', '23:00'));
+  await lamp.sim.clock('2027-07-01T17:59:59.5+02:00');
+  await eventually(async () => expect((await lamp.sim.relay()).on).toBe(true));
+});
+
+it('agrees, after any edits, with a walk through every rule', () => {
+  const today = dayOfDate('2027-03-26');
+  const start = today * DAY_MS;
+  const limit = start + 3 * DAY_MS;
+  const { almanac } = loadPlace(TROMSO, TROMSO.timeZone, start);
+  const edit = fc.tuple(fc.constantFrom('a', 'b', 'c', 'd'), fc.option(anyRule()));
+
+  fc.assert(fc.property(fc.array(edit, { maxLength: 8 }), fc.nat(2 * DAY_MS), (edits, elapsed) => {
+    const now = start + elapsed;
+    const schedule = new Schedule([], almanac, 'switch');
+    for (const [id, body] of edits) {
+      schedule.nextChange(now, limit);
+      body ? schedule.put({ ...body, id }) : schedule.remove(id);
+    }
+
+    const lit = new Set();
+    const boundaries = [];
+    for (const [id, body] of new Map(edits)) {
+      for (let day = today - 5; body && day < today + 8; day++) {
+        const { start = 0, end = 0 } = windowOn(body, day, almanac) ?? {};
+        const pattern = patternOf(body.action, `switch/${id}/${day}`);
+        boundaries.push(start, end);
+        for (let at = start, on = true; at < end; on = !on) {
+          for (let left = pattern(on); left > 0 && at < end; left--, at += MINUTE_MS)
+            lit.add(on && at);
+        }
+      }
+    }
+    const minute = now - now % MINUTE_MS;
+    const later = Array.from({ length: (limit - minute) / MINUTE_MS }, (_, index) => minute + (index + 1) * MINUTE_MS);
+    expect(schedule.isOn(now)).toBe(lit.has(minute));
+    expect(schedule.nextChange(now, limit)).toBe(later.find(at => lit.has(at) !== lit.has(minute)) ?? null);
+    expect(schedule.nextBoundary(now, limit)).toBe(later.find(at => boundaries.includes(at)) ?? null);
+  }), { seed: 2027, numRuns: 150 });
+});
