@@ -11,6 +11,12 @@ import { Button } from './button';
 import { CheckRow } from './row';
 import { Text } from './text';
 
+const SLIDE = { duration: 220 };
+
+function SheetBackground(): ReactElement {
+  return <View className="pointer-events-none absolute inset-0 rounded-t-3xl bg-card" />;
+}
+
 function Choices({ question }: { question: OpenQuestion }): ReactElement {
   const { title, choices, current, answer } = question;
   if (current === undefined) {
@@ -54,13 +60,14 @@ function QuestionSheet({ question }: { question: OpenQuestion }): ReactElement {
         onClose={dismiss}
         topInset={top + 24}
         handleComponent={null}
-        backgroundComponent={null}
+        backgroundComponent={SheetBackground}
+        animationConfigs={SLIDE}
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
       >
         <BottomSheetScrollView>
-          <View className="gap-2 rounded-t-3xl bg-card pt-2" style={{ paddingBottom: bottom + 16 }}>
+          <View className="gap-2 pt-2" style={{ paddingBottom: bottom + 16 }}>
             <View className="h-1 w-10 self-center rounded-full bg-outline" />
             <View className="gap-2 px-4 py-2">
               <Text role="heading" variant="heading">{title}</Text>

@@ -20,7 +20,7 @@ export function MemberRow({ switchId, result }: { switchId: string; result: Memb
     <Pressable role="button" onPress={() => openSwitch(switchId, status.reach)} className="min-h-16 flex-row items-center gap-3 px-4 py-2.5 active:opacity-60">
       <Lamp size={36} lit={isOn(status)} faded={status.reach !== 'online'} />
       <View className="flex-1">
-        <Text variant="row">{saved.name}</Text>
+        <Text variant="row" numberOfLines={2}>{saved.name}</Text>
         <ReachLabel reach={status.reach} note={result?.state === 'switched' ? t('groups.switched') : undefined} />
         {result?.state === 'failed' && <Text variant="caption" tone="danger">{t('groups.notSwitched', { reason: describeFailure(result.failure) })}</Text>}
       </View>

@@ -11,9 +11,9 @@ type Tally = { switching: number; switched: number; failed: number };
 
 export type GroupControl = {
   onCount: number;
-  /** "2 of 3 on". A member that does not answer is not counted as on. */
+  /** "2 of 3 on". A member that does not answer is not counted as on; if none does, there is no count. */
   summary: string;
-  /** "3 members · 1 not answering". */
+  /** "3 members · 1 not reachable". */
   membership: string;
   run: GroupRun | undefined;
   tally: Tally;
@@ -36,7 +36,9 @@ export function useSavedGroup(groupId: string | undefined): Group | undefined {
 export function useGroupControl({ id, memberIds }: Group): GroupControl {
   const { stores, sync } = useServices();
   const onCount = useStore(stores.status, status => memberIds.filter(member => isOn(status[member])).length);
-  const awayCount = useStore(stores.status, status => memberIds.filter(member => !['online', 'checking'].includes(status[member]?.reach ?? '')).length);
+  const onlineCount = useStore(stores.status, status => memberIds.filter(member => status[member]?.reach === 'online').length);
+  const checkingCount = useStore(stores.status, status => memberIds.filter(member => status[member]?.reach === 'checking').length);
+  const awayCount = memberIds.length - onlineCount - checkingCount;
   const run = useStore(stores.groupRuns, runs => runs[id]);
   const isConnected = useIsConnected();
 
@@ -44,7 +46,9 @@ export function useGroupControl({ id, memberIds }: Group): GroupControl {
   const members = t('groups.members', { count: memberIds.length });
   return {
     onCount,
-    summary: t('groups.onCount', { on: onCount, total: memberIds.length }),
+    summary: onlineCount > 0 || memberIds.length === 0
+      ? t('groups.onCount', { on: onCount, total: memberIds.length })
+      : t(checkingCount > 0 ? 'status.checking' : 'output.unknown'),
     membership: awayCount > 0 ? t('groups.withAway', { members, away: awayCount }) : members,
     run,
     tally: tallyRun(run),

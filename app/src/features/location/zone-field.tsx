@@ -36,7 +36,7 @@ export function ZoneField({ field, zones }: { field: TextBinding; zones: readonl
       />
       {matches.length > 0 && (
         <ListCard>
-          {matches.slice(0, MAX_MATCHES).map(zone => <LinkRow key={zone} label={cityOf(zone)} value={zone} onPress={() => choose(zone)} />)}
+          {matches.slice(0, MAX_MATCHES).map(zone => <LinkRow key={zone} label={cityOf(zone)} detail={zone} onPress={() => choose(zone)} />)}
         </ListCard>
       )}
     </>

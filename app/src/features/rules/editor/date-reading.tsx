@@ -26,8 +26,8 @@ export function DateReading({ rule, today, day, onSelect }: Props): ReactElement
       <RoundButton icon="chevron-left" label={t('year.previousDay')} disabled={day <= today.day} onPress={() => onSelect(day - 1)} />
       <View accessible aria-live="polite" testID="date-reading" className="flex-1">
         <Text variant="label" className="text-center">{formatWeekdayDate(day)}</Text>
-        {span !== null && <Text variant="row" className="text-center">{`${span} · ${duration}`}</Text>}
-        <Text variant="caption" tone="soft" className="text-center">{[...notes, ...sun].join(' · ')}</Text>
+        {span !== null && <Text variant="row" className="text-center">{span}</Text>}
+        <Text variant="caption" tone="soft" className="text-center">{[duration ?? [], notes, sun].flat().join(' · ')}</Text>
       </View>
       <RoundButton icon="chevron-right" label={t('year.nextDay')} disabled={day >= today.day + knownDayCount(today) - 1} onPress={() => onSelect(day + 1)} />
     </View>
