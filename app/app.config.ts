@@ -11,7 +11,6 @@ const LOCAL_RANGES = ['10.0.0.0/8', '172.16.0.0/12', '192.168.0.0/16', '169.254.
 /** Added by the template or a library, for things that the app does not do. */
 const UNUSED_PERMISSIONS = [
   'ACCESS_FINE_LOCATION',
-  'ACCESS_WIFI_STATE',
   'READ_EXTERNAL_STORAGE',
   'SYSTEM_ALERT_WINDOW',
   'USE_BIOMETRIC',

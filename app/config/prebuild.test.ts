@@ -47,7 +47,7 @@ describe('android', () => {
     const all = (await Promise.all([release(), ...libraries.map(readManifest)])).flatMap(permissionsOf);
     const removed = all.filter(entry => entry['tools:node'] === 'remove').map(entry => entry['android:name']);
     const kept = new Set(all.map(entry => entry['android:name']).filter(name => !removed.includes(name)));
-    expect([...kept].sort()).toEqual(['ACCESS_COARSE_LOCATION', 'ACCESS_NETWORK_STATE', 'INTERNET', 'VIBRATE'].map(name => `android.permission.${name}`));
+    expect([...kept].sort()).toEqual(['ACCESS_COARSE_LOCATION', 'ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE', 'INTERNET', 'VIBRATE'].map(name => `android.permission.${name}`));
   });
 
   it('targets a version that reaches the home network without ACCESS_LOCAL_NETWORK', () => {

@@ -2,7 +2,10 @@ import { getCalendars } from 'expo-localization';
 import * as Location from 'expo-location';
 import { nullUnlessWithin } from './null-unless-within';
 
+/** expo-location has no time limit of its own. */
 const FIX_LIMIT_MS = 10_000;
+/** A few kilometres move sunset by seconds. `maximumAge` is for browsers, which would otherwise answer with a fix of any age. */
+const FIX_OPTIONS = { accuracy: Location.Accuracy.Low, mayShowUserSettingsDialog: false, maximumAge: 0 };
 
 export type PhonePosition
   = | { kind: 'found'; latitude: number; longitude: number; timeZone: string | null }
@@ -17,9 +20,7 @@ async function locate(): Promise<PhonePosition> {
   if (status !== Location.PermissionStatus.GRANTED)
     return { kind: 'denied' };
 
-  // A few kilometres move sunset by seconds. expo-location has no time limit of its own.
-  const fix = await nullUnlessWithin(FIX_LIMIT_MS, () =>
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low, mayShowUserSettingsDialog: false }));
+  const fix = await nullUnlessWithin(FIX_LIMIT_MS, () => Location.getCurrentPositionAsync(FIX_OPTIONS));
   if (!fix)
     return { kind: 'noFix' };
 
