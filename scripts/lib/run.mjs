@@ -8,6 +8,7 @@ export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 export const APP = join(ROOT, 'app');
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+const PARENT = process.ppid;
 
 /** To standard error, which leaves standard output to the likes of `npm pack --json`. */
 export function say(message) {
@@ -25,7 +26,10 @@ export async function run(command, args, { env, ...options } = {}) {
   const child = options.shell ? spawn([command, ...args].join(' '), spawnOptions) : spawn(command, args, spawnOptions);
   const passOn = signal => child.kill(signal);
   STOP_SIGNALS.forEach(signal => process.on(signal, passOn));
+  // Killing npm ends only the shell between it and this script.
+  const orphanWatch = setInterval(() => process.ppid !== PARENT && passOn('SIGTERM'), 500);
   const [code] = await once(child, 'exit').catch(error => fail(`Could not run ${command}: ${error.message}`));
+  clearInterval(orphanWatch);
   STOP_SIGNALS.forEach(signal => process.off(signal, passOn));
   if (code !== 0 || child.killed)
     process.exit(code ?? 1);
