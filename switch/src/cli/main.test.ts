@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { chownSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import fc from 'fast-check';
 import { switchClient } from '../testing';
@@ -62,6 +62,15 @@ posixIt('starts only with a password, which it stores as a private hash', async 
   expect(await statuses({})).toEqual([401, 200]);
 });
 
+(process.getuid?.() === 0 ? it : it.skip)('leaves what it makes under sudo to the folder\'s owner', () => {
+  const dataDir = temporaryFolder();
+  writeFileSync(join(dataDir, 'password.json'), 'damaged');
+  chownSync(dataDir, 1234, 1234);
+  expect(program.run(['password', '--data-dir', dataDir], { input: PASSWORD }).status).toBe(0);
+  expect(readdirSync(dataDir).map(name => [name, statSync(join(dataDir, name)).uid]))
+    .toEqual([['damaged', 1234], ['password.json', 1234], ['password.json.spare', 1234]]);
+});
+
 it('loses no acknowledged change to a kill in the midst of saving', async () => {
   const dataDir = temporaryFolder();
   const acknowledged = new Map();
@@ -119,6 +128,7 @@ posixIt('runs a demo of two switches in different zones, and leaves nothing behi
     expect((await fetch(demo.url + path)).status).toBe(404);
   const zones = [];
   for (const [, address, password, page] of demo.printed.matchAll(/Local address +(\S+)\s+Password +(\S+)\s+Its lamp +(\S+)/g)) {
+    expect(new Set(password.match(/../g)).size).toBeGreaterThan(1);
     zones.push((await switchClient(`http://${address}`, password).api('GET', '/info')).body.timeZone);
     expect(await (await fetch(page)).text()).toContain('Press the button');
   }

@@ -1,6 +1,7 @@
 import type { Holder, Line, LineAddress } from './gpio-tools';
 import type { Relay } from './types';
 import { setTimeout } from 'node:timers/promises';
+import { messageOf } from '../lib/errors';
 import { createQueue } from '../lib/queue';
 import { findLine, hold } from './gpio-tools';
 
@@ -43,7 +44,9 @@ export class GpioRelay implements Relay {
     this.#isClosed = true;
     return this.#turn(async () => {
       // A Raspberry Pi keeps a released line at its last level.
-      await this.#hold(false);
+      await this.#hold(false).catch((error) => {
+        throw new Error(`The relay cannot be turned off: ${messageOf(error)}`);
+      });
       await this.#holder?.release();
     });
   }

@@ -4,7 +4,7 @@ import { clientOf } from './guard';
 
 let lamp;
 const read = headers => send('GET', `${lamp.url}/api/v1/state`, undefined, headers);
-const statusesOf = async (count, headers) => (await Promise.all(Array.from({ length: count }).fill(read(headers)))).map(({ status }) => status);
+const statusesOf = async (count, headers) => (await Promise.all(Array.from({ length: count }).fill(headers).map(read))).map(({ status }) => status);
 beforeEach(async () => lamp = await aSwitch({ password: 'caf\u00E9: 光 light' }));
 afterEach(() => jest.restoreAllMocks());
 

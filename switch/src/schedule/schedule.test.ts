@@ -53,7 +53,7 @@ it('draws random patterns by switch and date, and the same ones after a restart'
 
 it('draws every length in a random pattern\'s ranges, and no other', () => {
   const pattern = patternOf(RANDOM.action, 'seed');
-  const lengths = on => [...new Set(Array.from({ length: 200 }).fill(pattern(on)))].sort();
+  const lengths = on => [...new Set(Array.from({ length: 200 }).fill(on).map(pattern))].sort();
   expect([lengths(true), lengths(false)]).toEqual([[5, 6, 7, 8], [20, 21, 22]]);
 });
 
@@ -95,8 +95,8 @@ it('agrees, after any edits, with a walk through every rule', () => {
 
     const lit = new Set();
     const boundaries = [];
-    for (const [id, body] of new Map(edits)) {
-      for (let day = today - 5; body && day < today + 8; day++) {
+    for (const [id, body] of [...new Map(edits)].filter(([, body]) => body)) {
+      for (let day = today - 5; day < today + 8; day++) {
         const { start = 0, end = 0 } = windowOn(body, day, almanac) ?? {};
         const pattern = patternOf(body.action, `switch/${id}/${day}`);
         boundaries.push(start, end);

@@ -13,7 +13,7 @@ export const SIMULATOR_PAGE = `<!doctype html>
   #bulb { fill: #344054; transition: fill .2s, filter .2s; }
   .on #bulb { fill: #ffd966; filter: drop-shadow(0 0 22px #ffc933); }
   #output { font-size: 24px; font-weight: 600; }
-  #place, #next, label { color: #c3cad6; }
+  #place, #next, label { color: #c3cad6; white-space: pre-line; }
   label { display: grid; gap: 4px; text-align: left; }
   button, select { min-height: 48px; padding: 0 16px; border: 0; border-radius: 24px; background: #344054; color: inherit; font: inherit; }
   button { cursor: pointer; font-weight: 600; }
@@ -31,8 +31,7 @@ export const SIMULATOR_PAGE = `<!doctype html>
   <p id="next"></p>
   <button id="press">Press the button</button>
   <button id="skip">Skip to the next change</button>
-  <label>Network
-    <select id="network">
+  <label>Network<select id="network">
       <option value="online">Online</option>
       <option value="offline">Offline: resets connections</option>
       <option value="silent">Silent: never answers</option>
@@ -59,7 +58,7 @@ export const SIMULATOR_PAGE = `<!doctype html>
   function show(status) {
     nextChange = status.nextChange;
     document.body.className = status.output;
-    write('place', location.host + ' · ' + status.timeZone + ' · ' + dayAndClock(status.time));
+    write('place', location.host + ' · ' + status.timeZone + '\\n' + dayAndClock(status.time));
     write('output', 'The lamp is ' + status.output + (status.mode === 'manual' ? ' (manual)' : ''));
     write('next', nextChange ? 'Turns ' + nextChange.output + ' at ' + dayAndClock(nextChange.at) : 'No change is scheduled');
     element('skip').disabled = !nextChange;

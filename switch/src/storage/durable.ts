@@ -1,4 +1,4 @@
-import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
+import { lchown, mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
 async function syncFolder(path: string): Promise<void> {
@@ -9,10 +9,18 @@ async function syncFolder(path: string): Promise<void> {
   await folder.sync().finally(() => folder.close());
 }
 
+/** What is made under sudo must stay readable for the service's own user. */
+async function giveToFolderOwner(path: string): Promise<void> {
+  if (process.getuid?.() === 0)
+    await stat(dirname(path)).then(({ uid, gid }) => lchown(path, uid, gid));
+}
+
 export async function makeFolder(path: string): Promise<void> {
   const firstMade = await mkdir(path, { recursive: true, mode: 0o700 });
-  if (firstMade)
+  if (firstMade) {
+    await giveToFolderOwner(firstMade);
     await syncFolder(dirname(firstMade));
+  }
 }
 
 /** After a power cut the file is either as it was or as given; once this resolves, as given. */
@@ -21,9 +29,7 @@ export async function writeDurably(path: string, text: string): Promise<void> {
   try {
     const file = await open(temporary, 'w', 0o600);
     try {
-      // What is written under sudo must stay readable for the service's own user.
-      if (process.getuid?.() === 0)
-        await stat(dirname(path)).then(({ uid, gid }) => file.chown(uid, gid));
+      await giveToFolderOwner(temporary);
       await file.writeFile(text);
       await file.sync();
     }
