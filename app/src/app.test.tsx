@@ -10,10 +10,7 @@ let lamp;
 beforeEach(async () => {
   lamp = await startTestSwitch();
 });
-afterEach(() => {
-  screen.unmount();
-  return lamp.stop();
-});
+afterEach(() => lamp.stop());
 
 it('opens with no switches', async () => {
   render(<App />);
