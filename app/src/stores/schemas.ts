@@ -10,7 +10,7 @@ const idSchema = ruleIdSchema.check(z.refine(id => !(id in Object.prototype)));
 /** Of a switch or a group. */
 export const nameSchema = z.string().check(
   // One line: pasted tabs, line breaks and other control characters become a space.
-  z.overwrite((name: string) => name.replace(/[^ -~\xA0-\uFFFF]+/g, ' ').trim()),
+  z.overwrite((name: string) => name.replace(/[^\x20-\x7E\xA0-\uFFFF]+/g, ' ').trim()),
   z.minLength(1),
   z.refine(name => [...name].length <= MAX_NAME_LENGTH),
 );
