@@ -9,6 +9,7 @@ import { BoundedMap } from './lib/bounded-map';
 import { Refusal } from './lib/errors';
 import { createQueue } from './lib/queue';
 import { assertUnchanged, holdsAlready, stampRule } from './rule-versions';
+import { outlookAt } from './schedule/override';
 import { Schedule } from './schedule/schedule';
 import { VERSION } from './version';
 import { covers, hasNewZoneData, loadPlace, loadSystemPlace, properZoneName, reloadPlace } from './zones/place';
@@ -145,6 +146,8 @@ export class Controller {
         await this.#reschedule(() => this.#store.saveLocation(location), () => this.#moveTo(place));
     });
     await this.settle();
+    // Plans the days ahead now, or the next on/off command would wait for it.
+    outlookAt(this.now(), this.#lamp.schedule, null);
   }
 
   #takeNewZoneData(): void {
