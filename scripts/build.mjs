@@ -1,7 +1,12 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import { build } from './lib/build.mjs';
 import { installIfNeeded } from './lib/install.mjs';
+import { fail, ROOT } from './lib/run.mjs';
 
 // `prepare` runs inside an install, and must not start another.
 if (process.env.npm_lifecycle_event !== 'prepare')
   await installIfNeeded();
+else if (!existsSync(join(ROOT, 'node_modules', 'esbuild')))
+  fail('The build tools are missing; npm leaves them out of a global install from git. In a clone, run "npm ci" and "npm pack", then install that file.');
 await build();
