@@ -85,6 +85,21 @@ describe('a toggle', () => {
     expect((await lamp.sim.relay()).changes).toEqual([]);
   });
 
+  it('is not sent after a later tap has been shown to fail', async () => {
+    const { lamp, phone, id } = await home.withSwitch();
+    phone.restart();
+    const held = home.holdAnswer(({ path }) => path === '/id');
+    const first = phone.sync.setOutput(id, 'on');
+    await until(() => held.release);
+    await lamp.sim.network('offline');
+    expect(await phone.sync.setOutput(id, 'on')).toBe(false);
+    await lamp.sim.network('online');
+    held.release();
+    expect(await first).toBe(false);
+    expect((await lamp.sim.relay()).changes).toEqual([]);
+    expect(phone.notices).toHaveLength(1);
+  });
+
   it('is not sent when the app wakes long after the tap', async () => {
     const { lamp, phone, id } = await home.withSwitch();
     phone.restart();

@@ -61,13 +61,8 @@ export function createLedger(counts: Record<string, number>) {
 
       counts.ruleChanges++;
       const author = authors.find(intent => intent.mayApply > 0 && intent.replaces.has(before));
-      if (author)
-        author.mayApply--;
-      // The API has no precondition for a rule that should not exist yet, so such a request can land twice.
-      else if (version !== null && !sent.headers['If-Match'] && authors[0].replaces.has(null))
-        counts.unguardedCreates++;
-      else
-        assert.fail(`${version} replaced ${before} in ${rule}: an edit was lost or doubled`);
+      assert(author, `${version} replaced ${before} in ${rule}: an edit was lost or doubled`);
+      author.mayApply--;
     },
   };
 }
