@@ -12,6 +12,8 @@ export type Draft<Values> = {
   isChanged: boolean;
   change: (change: Partial<Values> | ((values: Values) => Partial<Values>)) => void;
   bind: (key: TextKey<Values>) => TextBinding;
+  /** Lets these fields show their errors from now on. */
+  reveal: (keys: (keyof Values)[]) => void;
   /** Shows the errors of these fields, or of all, and says whether they are free of them. */
   check: (keys?: (keyof Values)[]) => boolean;
   /** Takes the present values as the saved ones. */
@@ -43,6 +45,7 @@ export function useDraft<Values extends Record<string, unknown>>(
     errors,
     isChanged: JSON.stringify(values) !== JSON.stringify(saved),
     change,
+    reveal,
     bind: key => ({
       value: values[key] as string,
       error: errors[key],

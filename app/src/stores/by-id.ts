@@ -8,7 +8,12 @@ export function isSame(a: unknown, b: unknown): boolean {
 
 /** Sets or removes an entry. An equal value changes nothing, so nothing redraws. */
 export function setEntry<Value>(store: StoreApi<ById<Value>>, id: string, value: Value | undefined): void {
-  const { [id]: before, ...others } = store.getState();
-  if (!isSame(before, value))
-    store.setState(value === undefined ? others : { ...others, [id]: value }, true);
+  if (isSame(store.getState()[id], value))
+    return;
+  const entries = { ...store.getState() };
+  if (value === undefined)
+    delete entries[id];
+  else
+    entries[id] = value;
+  store.setState(entries, true);
 }

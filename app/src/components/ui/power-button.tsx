@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
-import { useColors } from './colors';
+import { Pressable } from 'react-native';
 import { Icon } from './icon';
 
 type Props = { label: string; on: boolean; busy: boolean; disabled: boolean; onPress: () => void; large?: boolean };
 
 /** Stays pressable while busy, so that a second tap can take the first one back. */
 export function PowerButton({ label, on, busy, disabled, onPress, large }: Props): ReactElement {
-  const colors = useColors();
-  const tone = on ? 'on-accent' : 'ink';
   return (
     <Pressable
       role="switch"
@@ -19,7 +16,7 @@ export function PowerButton({ label, on, busy, disabled, onPress, large }: Props
       onPress={onPress}
       className={`items-center justify-center rounded-full active:scale-90 ${large ? 'size-18' : 'size-11'} ${on ? 'bg-accent' : 'bg-veil'} ${disabled ? 'opacity-40' : ''}`}
     >
-      {busy ? <ActivityIndicator aria-hidden color={colors[tone]} /> : <Icon name="power" size={large ? 36 : 24} tone={tone} />}
+      <Icon name={busy ? 'dots-horizontal' : 'power'} size={large ? 36 : 24} tone={on ? 'on-accent' : 'ink'} />
     </Pressable>
   );
 }

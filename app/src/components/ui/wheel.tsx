@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import WheelPicker, { withVirtualized } from '@quidone/react-native-wheel-picker';
-import { useDeferredValue, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Text } from './text';
 
 const VirtualWheel = withVirtualized(WheelPicker);
 const ROW_HEIGHT = 44;
+const TYPING_PAUSE_MS = 250;
 
 export type WheelItem = { value: number; label: string };
 
@@ -23,31 +24,43 @@ function renderOverlay(): null {
   return null;
 }
 
+type RollerProps = Omit<Props, 'testID'>;
+
+const Roller = memo(({ items, value, width, onChange }: RollerProps): ReactElement => (
+  <VirtualWheel
+    data={items}
+    value={value}
+    width={width}
+    itemHeight={ROW_HEIGHT}
+    windowSize={3}
+    enableScrollByTapOnItem
+    renderItem={renderItem}
+    renderOverlay={renderOverlay}
+    onValueChanged={({ item }) => onChange(item.value)}
+  />
+));
+
 /** Always stands beside a field for the same value, which is what screen readers get. */
 export function Wheel({ items, value, width, onChange, testID }: Props): ReactElement {
-  // A typed value gets a fresh wheel. Rolling the old one there would report the rows on the way as choices.
   const [shown, setShown] = useState({ value, generation: 0 });
-  if (shown.value !== value)
-    setShown({ value, generation: shown.generation + 1 });
-  const settled = useDeferredValue(shown);
+
+  // A typed value gets a fresh wheel. Rolling the old one there would report the rows on the way as choices.
+  useEffect(() => {
+    if (shown.value === value)
+      return;
+    const timer = setTimeout(setShown, TYPING_PAUSE_MS, { value, generation: shown.generation + 1 });
+    return () => clearTimeout(timer);
+  }, [shown, value]);
+
+  function roll(rolled: number): void {
+    setShown(({ generation }) => ({ value: rolled, generation }));
+    onChange(rolled);
+  }
 
   return (
     <View aria-hidden testID={testID} className="h-44 justify-center overflow-hidden">
       <View className="absolute inset-x-0 h-11 rounded-xl bg-fill" />
-      <VirtualWheel
-        key={settled.generation}
-        data={items}
-        value={settled.value}
-        width={width}
-        itemHeight={ROW_HEIGHT}
-        enableScrollByTapOnItem
-        renderItem={renderItem}
-        renderOverlay={renderOverlay}
-        onValueChanged={({ item }) => {
-          setShown({ value: item.value, generation: shown.generation });
-          onChange(item.value);
-        }}
-      />
+      <Roller key={shown.generation} items={items} value={shown.value} width={width} onChange={roll} />
     </View>
   );
 }

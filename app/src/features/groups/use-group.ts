@@ -1,11 +1,13 @@
 import type { Output } from '@light-timer/protocol';
 import type { Group, GroupRun } from '@/stores/types';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { isOn } from '@/features/switches/describe-status';
 import { useIsConnected } from '@/features/switches/use-switch';
 import { haptics } from '@/lib/haptics';
 import { t } from '@/lib/i18n';
 import { useServices } from '@/lib/services-context';
+import { throttled } from '@/lib/throttled-store';
 
 type Tally = { switching: number; switched: number; failed: number };
 
@@ -35,11 +37,13 @@ export function useSavedGroup(groupId: string | undefined): Group | undefined {
 
 export function useGroupControl({ id, memberIds }: Group): GroupControl {
   const { stores, sync } = useServices();
-  const onCount = useStore(stores.status, status => memberIds.filter(member => isOn(status[member])).length);
-  const onlineCount = useStore(stores.status, status => memberIds.filter(member => status[member]?.reach === 'online').length);
-  const checkingCount = useStore(stores.status, status => memberIds.filter(member => status[member]?.reach === 'checking').length);
+  // Fifty members answer within moments of each other, and need not cost fifty redraws.
+  const [statuses, groupRuns] = useMemo(() => [throttled(stores.status), throttled(stores.groupRuns)] as const, [stores]);
+  const onCount = useStore(statuses, status => memberIds.filter(member => isOn(status[member])).length);
+  const onlineCount = useStore(statuses, status => memberIds.filter(member => status[member]?.reach === 'online').length);
+  const checkingCount = useStore(statuses, status => memberIds.filter(member => status[member]?.reach === 'checking').length);
   const awayCount = memberIds.length - onlineCount - checkingCount;
-  const run = useStore(stores.groupRuns, runs => runs[id]);
+  const run = useStore(groupRuns, runs => runs[id]);
   const isConnected = useIsConnected();
 
   const feelOutcome = (): void => tallyRun(stores.groupRuns.getState()[id]).failed > 0 ? haptics.failure() : haptics.success();

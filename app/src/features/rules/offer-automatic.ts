@@ -1,5 +1,5 @@
 import type { RuleBody } from '@light-timer/protocol';
-import type { Services } from '@/lib/services-context';
+import type { Services } from '@/lib/services';
 import type { EditResult } from '@/sync/types';
 import { ask } from '@/components/ui/ask';
 import { readToday } from '@/features/solar/use-today';

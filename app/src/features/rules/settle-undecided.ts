@@ -1,4 +1,4 @@
-import type { Services } from '@/lib/services-context';
+import type { Services } from '@/lib/services';
 import { bodyOf } from '@light-timer/protocol';
 import { readToday } from '@/features/solar/use-today';
 import { navigator } from '@/navigation/routes';

@@ -1,11 +1,11 @@
 import { dayOfDate, resolvePoint, windowOn } from '@light-timer/protocol';
 import fc from 'fast-check';
+import { anyRule } from '../../../../switch/src/testing/arbitraries';
 import { describeDay } from './describe-day';
 import { describeSkippedDays } from './describe-year';
 import { overlapsWith } from './overlap';
 import { coveredSpans, windowsAround } from './rule-windows';
 import { sortByStart } from './sort-rules';
-import { arbitraryRule } from './testing/arbitrary-rule';
 import { reportedYear } from './testing/reported-year';
 import { findTradedDays } from './traded-days';
 import { surveyYear } from './year';
@@ -25,7 +25,7 @@ function windowsOf(rule, { day, almanac }, from) {
 }
 
 function forRules(count, check) {
-  fc.assert(fc.property(fc.array(arbitraryRule, { minLength: count, maxLength: count }), fc.boolean(), (rules, isPolar) =>
+  fc.assert(fc.property(fc.array(anyRule(), { minLength: count, maxLength: count }), fc.boolean(), (rules, isPolar) =>
     check(rules, isPolar ? tromso : amsterdam)), { seed: 5, numRuns: 150 });
 }
 

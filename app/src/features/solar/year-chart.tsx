@@ -1,7 +1,7 @@
 import type { Day, ReportedAlmanac, Window } from '@light-timer/protocol';
 import type { ReactElement } from 'react';
 import type { GestureResponderEvent } from 'react-native';
-import type { Days } from './day-slices';
+import type { Days, DaySlice } from './day-slices';
 import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -16,8 +16,8 @@ const HOURS = [0, 6, 12, 18, 24];
 const EDGE = 9;
 
 /** One column a day, with midnight at the top. */
-function pathOf(spans: readonly Window[], days: Days, grow = 0): string {
-  return sliceByDay(spans, days).map(({ index, from, to }) => `M${index} ${from - grow}h1V${to + grow}h-1z`).join('');
+function pathOf(slices: DaySlice[], grow = 0): string {
+  return slices.map(({ index, from, to }) => `M${index} ${from - grow}h1V${to + grow}h-1z`).join('');
 }
 
 function Layer({ days, children }: { days: Days; children: ReactElement | ReactElement[] }): ReactElement {
@@ -32,7 +32,7 @@ const SkyLayer = memo(({ almanac, days }: { almanac: ReportedAlmanac; days: Days
   const colors = useColors();
   return (
     <Layer days={days}>
-      {skyBands(almanac).map(({ name, spans }) => <Path key={name} d={pathOf(spans, days)} fill={colors[`sky-${name}`]} />)}
+      {skyBands(almanac).map(({ name, spans }) => <Path key={name} d={pathOf(sliceByDay(spans, days))} fill={colors[`sky-${name}`]} />)}
     </Layer>
   );
 });
@@ -64,6 +64,7 @@ export function YearChart({ almanac, first, count, windows, label, selected, onS
   const colors = useColors();
   const [width, setWidth] = useState(1);
   const days = useMemo(() => ({ zone: almanac.zone, first, count }), [almanac, first, count]);
+  const slices = sliceByDay(windows, days);
 
   function select({ nativeEvent }: GestureResponderEvent): void {
     onSelect(first + Math.min(count - 1, Math.max(0, Math.floor(nativeEvent.locationX / width * count))));
@@ -87,8 +88,8 @@ export function YearChart({ almanac, first, count, windows, label, selected, onS
         >
           <SkyLayer almanac={almanac} days={days} />
           <Layer days={days}>
-            <Path d={pathOf(windows, days, EDGE)} fill={colors['on-accent']} />
-            <Path testID="rule-windows" d={pathOf(windows, days)} fill={colors.accent} />
+            <Path d={pathOf(slices, EDGE)} fill={colors['on-accent']} />
+            <Path testID="rule-windows" d={pathOf(slices)} fill={colors.accent} />
           </Layer>
           <View className="pointer-events-none absolute inset-y-0 -ml-px w-1 border-x border-card bg-ink" style={{ left: `${100 * (selected - first) / count}%` }} />
         </View>

@@ -1,4 +1,4 @@
-import type { Services } from '@/lib/services-context';
+import type { Services } from '@/lib/services';
 import type { Failure, Result } from '@/sync/types';
 import { toast } from '@/components/ui/toast';
 import { t } from '@/lib/i18n';

@@ -1,6 +1,7 @@
 import type { Day, Zone } from '@light-timer/protocol';
 import { localDayAt, MINUTE_MS } from '@light-timer/protocol';
 import { getCalendars } from 'expo-localization';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { formatDuration } from '@/lib/format-time';
@@ -33,15 +34,18 @@ export function useSwitchUtcOffset(switchId: string): number | undefined {
 /** Whether the switch's wall clock reads differently from the phone's. */
 export function useIsOtherOffset(switchId: string): boolean {
   const { contact } = useServices().stores;
-  return useStore(contact, ({ [switchId]: seen }) =>
-    seen !== undefined && seen.utcOffsetMin !== -new Date(seen.lastSeenAt + seen.clockSkewMs).getTimezoneOffset());
+  return useStore(contact, (contacts) => {
+    const seen = contacts[switchId];
+    return seen !== undefined && seen.utcOffsetMin !== -new Date(seen.lastSeenAt + seen.clockSkewMs).getTimezoneOffset();
+  });
 }
 
 /** The name of the switch's zone, if that is not the phone's. */
 export function useOtherZone(switchId: string): string | null {
   const timeZone = useSwitchInfo(switchId)?.timeZone;
   const isOtherOffset = useIsOtherOffset(switchId);
-  return timeZone !== undefined && (isOtherOffset || timeZone !== getCalendars()[0]?.timeZone) ? timeZone : null;
+  const [phoneZone] = useState(() => getCalendars()[0]?.timeZone);
+  return timeZone !== undefined && (isOtherOffset || timeZone !== phoneZone) ? timeZone : null;
 }
 
 /** "Last seen 5 min ago", kept up to date; null while the switch answers. */

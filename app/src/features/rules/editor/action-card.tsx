@@ -13,19 +13,20 @@ const ACTIONS = [
   { type: 'random', icon: 'dice-5-outline', fields: [['onLeast', 'onMost'], ['offLeast', 'offMost']] },
 ] as const;
 
-export function ActionCard({ draft }: { draft: Draft<RuleDraft> }): ReactElement {
+type Props = { action: RuleDraft['action']; onChange: Draft<RuleDraft>['change']; bind: Draft<RuleDraft>['bind'] };
+
+export function ActionCard({ action, onChange, bind }: Props): ReactElement {
   const { t } = useTranslation();
-  const chosen = ACTIONS.find(({ type }) => type === draft.values.action)!;
   return (
     <Card className="py-1">
       <View role="radiogroup" aria-label={t('action.title')}>
         {ACTIONS.map(({ type, icon }) => (
-          <CheckRow key={type} role="radio" icon={icon} label={t(`action.${type}`)} detail={t(`action.hint.${type}`)} checked={type === chosen.type} onPress={() => draft.change({ action: type })} />
+          <CheckRow key={type} role="radio" icon={icon} label={t(`action.${type}`)} detail={t(`action.hint.${type}`)} checked={type === action} onPress={() => onChange({ action: type })} />
         ))}
       </View>
-      {chosen.fields.map(pair => (
+      {ACTIONS.find(({ type }) => type === action)!.fields.map(pair => (
         <View key={pair[0]} className="flex-row gap-2 px-3 pt-1 pb-2">
-          {pair.map(key => <TextField key={key} inset label={t(`action.field.${key}`)} inputMode="numeric" className="flex-1" {...draft.bind(key)} />)}
+          {pair.map(key => <TextField key={key} inset label={t(`action.field.${key}`)} inputMode="numeric" className="flex-1" {...bind(key)} />)}
         </View>
       ))}
     </Card>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { PointDraft } from './rule-draft';
 import type { Today } from '@/features/solar/use-today';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
@@ -10,18 +11,27 @@ import { FieldError } from '@/components/ui/text-field';
 import { ClockFields } from './clock-fields';
 import { SunFields } from './sun-fields';
 
+type Side = 'start' | 'end';
+
 export type PointFieldsProps = {
-  side: 'start' | 'end';
+  side: Side;
   point: PointDraft;
   today: Today | null;
   onChange: (change: Partial<PointDraft>) => void;
   onBlur: () => void;
 };
 
-export function PointCard({ error, ...fields }: PointFieldsProps & { error: string | undefined }): ReactElement {
+type Props = Pick<PointFieldsProps, 'side' | 'point' | 'today'> & {
+  error: string | undefined;
+  onChange: (side: Side, change: Partial<PointDraft>) => void;
+  onLeave: (sides: Side[]) => void;
+};
+
+export const PointCard = memo(({ side, point, today, error, onChange, onLeave }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { side, point, onChange } = fields;
   const title = t(`editor.${side}.title`);
+  const change = (changed: Partial<PointDraft>): void => onChange(side, changed);
+  const Fields = point.kind === 'clock' ? ClockFields : SunFields;
   return (
     <Card role="group" aria-label={title} className="px-3 pt-3 pb-1">
       <View className="flex-row items-center justify-between gap-3 pl-1">
@@ -29,13 +39,13 @@ export function PointCard({ error, ...fields }: PointFieldsProps & { error: stri
         <PillTabs
           label={t(`editor.${side}.kind`)}
           value={point.kind}
-          onChange={kind => onChange({ kind })}
+          onChange={kind => change({ kind })}
           options={[{ value: 'clock', label: t('editor.clock') }, { value: 'solar', label: t('editor.sun') }]}
           className="w-40"
         />
       </View>
-      {point.kind === 'clock' ? <ClockFields {...fields} /> : <SunFields {...fields} />}
+      <Fields side={side} point={point} today={today} onChange={change} onBlur={() => onLeave([side])} />
       {error !== undefined && <View className="pb-2"><FieldError error={error} /></View>}
     </Card>
   );
-}
+});

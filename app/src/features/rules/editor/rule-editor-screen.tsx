@@ -25,7 +25,7 @@ export function RuleEditorScreen({ route }: ScreenProps<'RuleEditor'>): ReactEle
   const { switchId, ruleId } = route.params;
   const { t } = useTranslation();
   const { draft, isBusy, changePoint, save, remove } = useRuleEditor(switchId, ruleId);
-  const { values, errors } = draft;
+  const { values, errors, change, reveal } = draft;
   const outlook = useOutlook(values, switchId, ruleId);
   const { today, times, survey, traded } = outlook;
   const switchName = useSavedSwitch(switchId)?.name;
@@ -48,10 +48,10 @@ export function RuleEditorScreen({ route }: ScreenProps<'RuleEditor'>): ReactEle
         {lacksLocation && <NoLocationNotice switchId={switchId} />}
         {otherZone && <Text variant="caption" tone="soft" className="text-center">{t('clock.zone', { zone: otherZone })}</Text>}
         {(['start', 'end'] as const).map(side => (
-          <PointCard key={side} side={side} point={values[side]} error={errors[side]} today={today} onChange={change => changePoint(side, change)} onBlur={() => draft.check([side])} />
+          <PointCard key={side} side={side} point={values[side]} error={errors[side]} today={today} onChange={changePoint} onLeave={reveal} />
         ))}
         <SectionTitle title={t('editor.weekdays')} />
-        <WeekdayChips weekdays={values.weekdays} onChange={weekdays => draft.change({ weekdays })} />
+        <WeekdayChips weekdays={values.weekdays} onChange={weekdays => change({ weekdays })} />
         <FieldError error={errors.weekdays} />
         {today && times && survey && (
           <>
@@ -59,13 +59,13 @@ export function RuleEditorScreen({ route }: ScreenProps<'RuleEditor'>): ReactEle
             <YearCard times={times} weekdays={values.weekdays} survey={survey} today={today} />
           </>
         )}
-        {(traded !== null || values.overnight !== null) && <OvernightCard traded={traded} overnight={values.overnight} onChange={overnight => draft.change({ overnight })} />}
+        {(traded !== null || values.overnight !== null) && <OvernightCard traded={traded} overnight={values.overnight} onChange={overnight => change({ overnight })} />}
         <SectionTitle title={t('action.title')} />
-        <ActionCard draft={draft} />
+        <ActionCard action={values.action} onChange={change} bind={draft.bind} />
         <OverlapNotice others={outlook.overlaps.found} action={values.action} />
         <TextField label={t('name.label')} placeholder={t('common.optional')} autoCapitalize="sentences" {...draft.bind('name')} />
         <ListCard>
-          <ToggleRow label={t('editor.enabled')} on={values.enabled} onChange={enabled => draft.change({ enabled })} />
+          <ToggleRow label={t('editor.enabled')} on={values.enabled} onChange={enabled => change({ enabled })} />
         </ListCard>
       </ScrollBody>
     </Screen>

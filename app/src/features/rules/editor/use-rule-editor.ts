@@ -1,6 +1,6 @@
 import type { RuleBody } from '@light-timer/protocol';
 import type { PointDraft, RuleDraft } from './rule-draft';
-import type { Services } from '@/lib/services-context';
+import type { Services } from '@/lib/services';
 import type { Draft } from '@/lib/use-draft';
 import type { EditResult } from '@/sync/types';
 import { useState } from 'react';
@@ -47,11 +47,12 @@ export function useRuleEditor(switchId: string, ruleId: string | undefined): Rul
   // Kept as it was when the editor opened, so that another phone's change meanwhile shows as a conflict.
   const [opened] = useState(() => readRules(stores, switchId).find(({ id }) => id === ruleId));
   const draft = useDraft(() => draftOfRule(opened), findRuleErrors);
+  const { change: changeDraft } = draft;
   const [isBusy, setIsBusy] = useState(false);
   const leave = useLeaveGuard(draft.isChanged && !isBusy);
 
   function changePoint(side: 'start' | 'end', change: Partial<PointDraft>): void {
-    draft.change((values) => {
+    changeDraft((values) => {
       const point = { ...values[side], ...change };
       const isSameTime = JSON.stringify(pointOfDraft(point)) === JSON.stringify(pointOfDraft(values[side]));
       return { [side]: point, overnight: isSameTime ? values.overnight : null };
