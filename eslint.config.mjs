@@ -29,8 +29,11 @@ export default antfu(
       'ts/consistent-type-definitions': ['error', 'type'],
       'node/prefer-global/process': 'off',
       'react-refresh/only-export-components': 'off',
-      // Suggests toSorted and the like, which Hermes may lack, and hoists regular expressions away from their use.
+      // A regular expression reads best where it is used.
       'e18e/prefer-static-regex': 'off',
+      // Its fix turns a list of random values into one value repeated.
+      'e18e/prefer-array-fill': 'off',
+      // Hermes may lack these.
       'e18e/prefer-array-to-sorted': 'off',
       'e18e/prefer-array-to-reversed': 'off',
     },

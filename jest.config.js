@@ -5,6 +5,8 @@ const node = {
   displayName: 'node',
   roots: ['<rootDir>/protocol', '<rootDir>/switch', '<rootDir>/app/src', '<rootDir>/app/config', '<rootDir>/scripts'],
   testMatch: ['**/*.test.ts'],
+  // Solar days take twice as long when every use of Math crosses Jest's sandbox.
+  sandboxInjectedGlobals: ['Math'],
   moduleNameMapper: alias,
   transform: {
     '\\.(ts|mjs)$': ['babel-jest', {

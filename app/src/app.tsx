@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { Services } from '@/lib/services-context';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
@@ -10,9 +9,7 @@ import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { iconFont } from '@/components/ui/icon';
 import { reportNotices } from '@/features/switches/report-failure';
-import { createCrashReports } from '@/lib/crash-reports';
 import { followDevice } from '@/lib/lifecycle';
-import { secrets } from '@/lib/secrets';
 import { createServices } from '@/lib/services';
 import { AppNavigator } from '@/navigation/app-navigator';
 import { CrashScreen } from '@/navigation/crash-screen';
@@ -22,17 +19,8 @@ import './global.css';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...iconFont };
 
-function createAppServices(): Services {
-  const { stores, sync } = createServices();
-  const crashReports = createCrashReports({
-    isEnabled: () => stores.settings.getState().crashReporting,
-    passwords: async () => (await Promise.all(stores.switches.getState().map(({ id }) => secrets.get(`password.${id}`)))).filter(password => password !== null),
-  });
-  return { stores, sync, crashReports };
-}
-
 export function App(): ReactElement | null {
-  const [services] = useState(createAppServices);
+  const [services] = useState(createServices);
   const [hasFonts, fontError] = useFonts(FONTS);
 
   useEffect(() => reportNotices(services), [services]);

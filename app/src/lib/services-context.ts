@@ -1,9 +1,5 @@
-import type { CrashReports } from './crash-reports';
-import type { Stores } from '@/stores/types';
-import type { Sync } from '@/sync/types';
+import type { Services } from './services';
 import { createContext, use } from 'react';
-
-export type Services = { stores: Stores; sync: Sync; crashReports: CrashReports };
 
 export const ServicesContext = createContext<Services | null>(null);
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { Services } from '@/lib/services-context';
+import type { Services } from '@/lib/services';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';

@@ -17,7 +17,7 @@ export type Context = Dependencies & {
   notify: (notice: Notice) => void;
 };
 
-export function savedSwitch({ stores }: Context, id: string): SavedSwitch | undefined {
+export function savedSwitch({ stores }: Pick<Context, 'stores'>, id: string): SavedSwitch | undefined {
   return stores.switches.getState().find(saved => saved.id === id);
 }
 

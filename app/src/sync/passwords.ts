@@ -3,7 +3,7 @@ import { savedSwitch } from './context';
 
 const keyOf = (switchId: string): string => `password.${switchId}`;
 
-export async function readPassword(context: Context, switchId: string): Promise<string | null> {
+export async function readPassword(context: Pick<Context, 'stores' | 'secrets'>, switchId: string): Promise<string | null> {
   return savedSwitch(context, switchId)?.hasPassword ? context.secrets.get(keyOf(switchId)).catch(() => null) : null;
 }
 
