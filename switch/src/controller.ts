@@ -55,6 +55,17 @@ export class Controller {
     return { revision: this.#store.revision, rules: [...this.#store.rules.values()] };
   }
 
+  problems(): string[] {
+    const lostZone = this.#store.location && !this.place.position && LOST_ZONE;
+    return [this.#lamp.problem, this.#hardware.button?.problem(), lostZone, ...this.#store.folder.problems()]
+      .filter(text => typeof text === 'string');
+  }
+
+  /** Works out the coming days now, so that no command has to wait for that. */
+  planAhead(): void {
+    outlookAt(this.now(), this.#lamp.schedule, null);
+  }
+
   /** Brings the relay in line with the present time, and tells how things then stand. */
   state(): Promise<State> {
     return this.#relayTurn(async () => this.#describe(await this.#follow()));
@@ -146,8 +157,7 @@ export class Controller {
         await this.#reschedule(() => this.#store.saveLocation(location), () => this.#moveTo(place));
     });
     await this.settle();
-    // Plans the days ahead now, or the next on/off command would wait for it.
-    outlookAt(this.now(), this.#lamp.schedule, null);
+    this.planAhead();
   }
 
   #takeNewZoneData(): void {
@@ -188,7 +198,7 @@ export class Controller {
   }
 
   #describe(now: number): State {
-    const { on, override, problem } = this.#lamp;
+    const { on, override } = this.#lamp;
     const { manualUntil, changeAt } = this.#lamp.outlook(now);
     const { zone } = this.place.almanac;
     return {
@@ -198,12 +208,7 @@ export class Controller {
       nextChange: changeAt === null ? null : { at: formatInstant(zone, changeAt), output: on ? 'off' : 'on' },
       time: formatInstant(zone, now),
       revision: this.#store.revision,
-      problems: [
-        problem,
-        this.#hardware.button?.problem(),
-        this.#store.location && !this.place.position && LOST_ZONE,
-        ...this.#store.folder.problems(),
-      ].filter(text => typeof text === 'string'),
+      problems: this.problems(),
     };
   }
 }

@@ -28,6 +28,9 @@ export type RunningSwitch = {
   stop: () => Promise<void>;
 };
 
+/** Lets in a request that is already waiting, so that its password is hashed on another core meanwhile. */
+const PLANNING_DELAY_MS = 10;
+
 /** Ticks on the wall clock's second, so a change comes at the start of its minute. */
 function everySecond(controller: Controller): () => Promise<void> {
   let timer: NodeJS.Timeout;
@@ -61,8 +64,10 @@ export async function startSwitch(options: SwitchOptions): Promise<RunningSwitch
     hardware.button?.watch(() => void controller.pressButton());
     await controller.tick();
     const stopTicking = everySecond(controller);
+    const planning = setTimeout(() => controller.planAhead(), PLANNING_DELAY_MS);
 
     async function stop(): Promise<void> {
+      clearTimeout(planning);
       await Promise.all([listener.close(), stopTicking(), hardware.button?.close()]);
       const written = controller.storeOverride().then(unlock);
       await hardware.relay.close().finally(() => written);

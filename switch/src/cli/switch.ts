@@ -80,6 +80,6 @@ export async function runSwitch(args: string[]): Promise<void> {
     ...urls.map(url => `Listening on ${url}`),
     ...flags.simulate ? [`Simulated lamp and button: ${urls[0]}/sim`] : [],
   ].join('\n'));
-  for (const problem of (await controller.state()).problems)
+  for (const problem of controller.problems())
     console.error(problem);
 }

@@ -5,12 +5,13 @@ import { DAY_MS, MINUTE_MS } from '@light-timer/protocol';
 /** Whole minutes since the epoch. Every window and pattern step begins and ends on one. */
 export type Minute = number;
 
-export const DAY_MINUTES = DAY_MS / MINUTE_MS;
+const DAY_MINUTES = DAY_MS / MINUTE_MS;
 
-/** In any zone, a date's windows lie within these UTC days around that date. */
-export const DAYS_BEFORE = 2;
-export const DAYS_AFTER = 3;
-const LENGTH = (DAYS_BEFORE + 1 + DAYS_AFTER) * DAY_MINUTES;
+/** A dawn less its offset may fall on the date before; a dusk plus its offset, taken from the next day, two dates after. */
+export const DAYS_BEFORE = 1;
+export const DAYS_AFTER = 2;
+/** A plan counts from a UTC midnight, so it has a day to spare at each end for the zone's offset. */
+const LENGTH = (DAYS_BEFORE + DAYS_AFTER + 3) * DAY_MINUTES;
 
 /**
  * What all rules together want for one date, counted per minute, so that a rule is added or
@@ -27,7 +28,7 @@ export class DayPlan {
   #isSummed = true;
 
   constructor(day: Day) {
-    this.#origin = (day - DAYS_BEFORE) * DAY_MINUTES;
+    this.#origin = (day - DAYS_BEFORE - 1) * DAY_MINUTES;
   }
 
   /** Adds a window with weight 1, and takes the same one away with -1. */

@@ -1,7 +1,7 @@
 import type { Almanac, Day, Rule } from '@light-timer/protocol';
 import type { Minute } from './day-plan';
-import { MINUTE_MS, windowOn } from '@light-timer/protocol';
-import { DAY_MINUTES, DayPlan, DAYS_AFTER, DAYS_BEFORE } from './day-plan';
+import { localDayAt, MINUTE_MS, windowOn } from '@light-timer/protocol';
+import { DayPlan, DAYS_AFTER, DAYS_BEFORE } from './day-plan';
 import { patternOf } from './pattern';
 
 /** Plans further than this from the one last made are dropped. */
@@ -9,10 +9,6 @@ const KEPT_DAYS = 16;
 
 function minuteOf(at: number): Minute {
   return Math.floor(at / MINUTE_MS);
-}
-
-function utcDayOf(minute: Minute): Day {
-  return Math.floor(minute / DAY_MINUTES);
 }
 
 function instantWithin(minute: Minute, limit: number): number | null {
@@ -84,7 +80,7 @@ export class Schedule {
 
   /** How far any one date's plan keeps the lamp on from `minute`. */
   #litUntil(minute: Minute): Minute {
-    const today = utcDayOf(minute);
+    const today = this.#dayOf(minute);
     let until = minute;
     for (let day = today - DAYS_AFTER; day <= today + DAYS_BEFORE; day++)
       until = Math.max(until, this.#plan(day).firstDark(minute));
@@ -94,9 +90,13 @@ export class Schedule {
   #earliest(after: number, limit: number, find: (plan: DayPlan, from: Minute) => Minute): number | null {
     const from = minuteOf(after) + 1;
     let best = minuteOf(limit) + 1;
-    for (let day = utcDayOf(from) - DAYS_AFTER; from < best && day <= utcDayOf(best) + DAYS_BEFORE; day++)
+    for (let day = this.#dayOf(from) - DAYS_AFTER; from < best && day <= this.#dayOf(best) + DAYS_BEFORE; day++)
       best = Math.min(best, find(this.#plan(day), from));
     return instantWithin(best, limit);
+  }
+
+  #dayOf(minute: Minute): Day {
+    return localDayAt(this.#almanac.zone, minute * MINUTE_MS);
   }
 
   #plan(day: Day): DayPlan {
