@@ -8,13 +8,15 @@ import { Lamp } from './lamp';
 import { BoundedMap } from './lib/bounded-map';
 import { Refusal } from './lib/errors';
 import { createQueue } from './lib/queue';
-import { assertUnchanged, holdsAlready, stampRule } from './rule-versions';
+import type { Conditions } from './rule-versions';
+import { assertNew, assertUnchanged, holdsAlready, stampRule } from './rule-versions';
 import { outlookAt } from './schedule/override';
 import { Schedule } from './schedule/schedule';
 import { VERSION } from './version';
 import { covers, hasNewZoneData, loadPlace, loadSystemPlace, properZoneName, reloadPlace } from './zones/place';
 
 const REMEMBERED_CLIENTS = 1000;
+const REMEMBERED_DELETIONS = 1000;
 const TICKS_BETWEEN_REPAIRS = 30;
 const LOST_ZONE = 'The switch no longer knows its time zone, and uses the system\'s. Set its location again.';
 
@@ -32,6 +34,7 @@ export class Controller {
   readonly #relayTurn = createQueue();
   readonly #diskTurn = createQueue();
   readonly #lastSeqs = new BoundedMap<string, number>(REMEMBERED_CLIENTS);
+  readonly #deletedIds = new BoundedMap<string, true>(REMEMBERED_DELETIONS);
   #ticks = 0;
 
   constructor(store: Store, hardware: Hardware) {
@@ -125,12 +128,14 @@ export class Controller {
     return this.#diskTurn(() => this.#store.saveOverride(this.#lamp.override));
   }
 
-  saveRule(id: string, body: RuleBody, ifMatch?: string): Promise<Rule> {
+  saveRule(id: string, body: RuleBody, { ifMatch, ifNoneMatch }: Conditions = {}): Promise<Rule> {
     return this.#diskTurn(async () => {
       const held = this.#store.rules.get(id);
       if (holdsAlready(held, body))
         return held;
       assertUnchanged(held, ifMatch);
+      if (ifNoneMatch === '*')
+        assertNew(held, this.#deletedIds.has(id));
       const rule = stampRule({ id, ...body }, this.place.almanac.zone, Math.max(this.now(), this.#store.lastUpdatedAt + 1));
       await this.#reschedule(() => this.#store.saveRule(rule), () => this.#lamp.schedule.put(rule));
       return rule;
@@ -140,10 +145,12 @@ export class Controller {
   deleteRule(id: string, ifMatch?: string): Promise<void> {
     return this.#diskTurn(async () => {
       const held = this.#store.rules.get(id);
-      if (!held)
-        return;
-      assertUnchanged(held, ifMatch);
-      await this.#reschedule(() => this.#store.deleteRule(id), () => this.#lamp.schedule.remove(id));
+      if (held) {
+        assertUnchanged(held, ifMatch);
+        await this.#reschedule(() => this.#store.deleteRule(id), () => this.#lamp.schedule.remove(id));
+      }
+      // Also for a rule that is not here: its first save may still be on the way.
+      this.#deletedIds.set(id, true);
     });
   }
 

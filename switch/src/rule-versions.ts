@@ -12,12 +12,22 @@ export function holdsAlready(held: Rule | undefined, body: RuleBody): held is Ru
   return held !== undefined && isSameRuleBody(held, body);
 }
 
-/** `ifMatch` is the header's value, if the request had one. */
+/** The values of a request's If-Match and If-None-Match headers. */
+export type Conditions = { ifMatch?: string; ifNoneMatch?: string };
+
+function conflict(held: Rule | undefined): Refusal {
+  return new Refusal('conflict', `This rule has been ${held ? 'changed' : 'deleted'} on the switch meanwhile.`, held ?? null);
+}
+
 export function assertUnchanged(held: Rule | undefined, ifMatch: string | undefined): void {
   if (ifMatch === undefined)
     return;
-  if (!held)
-    throw new Refusal('conflict', 'This rule has been deleted on the switch meanwhile.', null);
-  if (ifMatch !== '*' && Date.parse(ifMatch.replace(/^W\/|"/g, '')) !== Date.parse(held.updatedAt))
-    throw new Refusal('conflict', 'This rule has been changed on the switch meanwhile.', held);
+  if (!held || (ifMatch !== '*' && Date.parse(ifMatch.replace(/^W\/|"/g, '')) !== Date.parse(held.updatedAt)))
+    throw conflict(held);
+}
+
+/** Keeps a late or repeated first save from undoing what has happened to the rule since. */
+export function assertNew(held: Rule | undefined, wasDeleted: boolean): void {
+  if (held || wasDeleted)
+    throw conflict(held);
 }

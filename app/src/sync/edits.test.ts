@@ -190,6 +190,19 @@ describe('two phones', () => {
     expect(phone.queue()).toEqual([]);
   });
 
+  it('does not bring back a new rule that another phone deleted, unless the user keeps theirs', async () => {
+    const { lamp, phone, save } = await withRule();
+    loseAnswers();
+    await save('b', 'Mine');
+    home.intercept(null);
+    await lamp.api('DELETE', 'rules/b');
+    await phone.sync.refresh();
+    expect(phone.queue()).toMatchObject([{ state: 'conflict', theirs: null }]);
+    expect(await namesOn(lamp)).toEqual(['Old']);
+    expect(await phone.sync.keepMine(phone.queue()[0].id)).toMatchObject({ outcome: 'saved' });
+    expect(await namesOn(lamp)).toEqual(['Old', 'Mine']);
+  });
+
   it('does not resend a new rule over another phone’s change to it', async () => {
     const { lamp, phone, save } = await withRule();
     loseAnswers();

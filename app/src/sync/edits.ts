@@ -39,10 +39,12 @@ async function submit(session: Session, edit: QueuedEdit): Promise<EditResult> {
   return result;
 }
 
-function ownVersionsOf({ context: { stores }, id: switchId }: Session, ruleId: string): (RuleBody | null)[] {
+function ownVersionsOf({ context: { stores }, id: switchId, ownVersions }: Session, ruleId: string): (RuleBody | null)[] {
   const earlier = stores.queue.getState().find(edit => edit.switchId === switchId && edit.ruleId === ruleId);
   if (earlier)
     return [...earlier.ours.filter(version => !isSameVersion(version, earlier.body)), earlier.body];
+  if (ownVersions.get(ruleId)?.latest === null)
+    return [null];
   // A backup has no versions, so the rule counts as unchanged if the switch holds the same.
   const { source, rules } = stores.rules(switchId).getState();
   return source === 'backup' ? rules.filter(({ id }) => id === ruleId).map(bodyOf) : [];
@@ -81,7 +83,9 @@ export async function resubmit(context: Context, editId: string, state: 'failed'
   if (!session || edit.state !== state)
     return INVALID;
   const basedOn = edit.state === 'conflict' ? edit.theirs?.updatedAt ?? null : edit.basedOn;
-  return submit(session, inState({ ...edit, id: context.newId(), basedOn, attempts: 0 }, { state: 'waiting' }));
+  // Having seen that the rule was deleted, the user wants it back.
+  const ours = edit.state === 'conflict' && !edit.theirs ? [...edit.ours, null] : edit.ours;
+  return submit(session, inState({ ...edit, id: context.newId(), basedOn, ours, attempts: 0 }, { state: 'waiting' }));
 }
 
 export function discardEdit({ stores }: Context, editId: string): Result {

@@ -93,15 +93,16 @@ function reconcile(session: Session, edit: QueuedEdit, theirs: Rule | null): Pro
 
 async function deliver(session: Session, edit: QueuedEdit): Promise<EditResult> {
   const { ruleId, body, basedOn } = edit;
-  // A new rule has no version to match. If it is there already, an answer was lost, and another phone may have changed it since.
+  // If a new rule is there already, an answer was lost, and another phone may have changed it since.
   const arrived = basedOn === null && cachedRule(session, ruleId);
   if (arrived)
     return reconcile(session, edit, arrived);
 
   update(session, edit.id, latest => inState(latest, { state: 'sending' }));
+  const isCreation = basedOn === null && !edit.ours.includes(null);
   const reply = await write<State | { rule: Rule; state: State }>(
     session,
-    body ? requests.saveRule(ruleId, body, basedOn) : requests.deleteRule(ruleId, basedOn ?? UNKNOWN_VERSION),
+    body ? { ...requests.saveRule(ruleId, body, basedOn), isCreation } : requests.deleteRule(ruleId, basedOn ?? UNKNOWN_VERSION),
   );
   if (!reply.ok)
     return reply.theirs === undefined ? countFailure(session, edit, reply) : reconcile(session, edit, reply.theirs);

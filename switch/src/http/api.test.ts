@@ -52,6 +52,19 @@ it('refuses an edit of a rule that another phone changed or deleted', async () =
   expect((await lamp.api('DELETE', '/rules/a', undefined, seen)).status).toBe(200);
 });
 
+it('takes a first save once, however late or often it arrives', async () => {
+  const create = id => lamp.api('PUT', `/rules/${id}`, EVENING, { 'if-none-match': '*' });
+  const { rule: created } = (await create('a')).body;
+  expect((await create('a')).body.rule).toEqual(created);
+  const edited = (await lamp.api('PUT', '/rules/a', rule('19:00', '23:00'))).body.rule;
+  expect(await create('a')).toMatchObject({ status: 412, body: { rule: edited } });
+  for (const id of ['a', 'overtaken']) {
+    await lamp.api('DELETE', `/rules/${id}`);
+    expect(await create(id)).toMatchObject({ status: 412, body: { rule: null } });
+  }
+  expect((await lamp.api('PUT', '/rules/a', EVENING)).status).toBe(200);
+});
+
 it('gives saves that arrive together a revision each', async () => {
   const ids = ['a', 'A', '__proto__', 'constructor', '-'];
   await Promise.all(ids.map(id => lamp.api('PUT', `/rules/${id}`, EVENING)));

@@ -59,7 +59,8 @@ export function createApi(controller: Controller, doorkeeper: Doorkeeper): Handl
       return json(await controller.state());
     },
     'PUT /rules/:id': async (call, { id }) => {
-      const rule = await controller.saveRule(checked(ruleIdSchema, id, 'id'), await readBody(call, ruleBodySchema), call.headers['if-match']);
+      const conditions = { ifMatch: call.headers['if-match'], ifNoneMatch: call.headers['if-none-match'] };
+      const rule = await controller.saveRule(checked(ruleIdSchema, id, 'id'), await readBody(call, ruleBodySchema), conditions);
       return json({ rule, state: await controller.state() });
     },
     'DELETE /rules/:id': async (call, { id }) => {

@@ -9,7 +9,7 @@ const LOOPBACK_ORIGIN = /^https?:\/\/(?:localhost|127(?:\.\d{1,3}){3}|\[::1\])(?
 
 const PREFLIGHT_HEADERS = {
   'Access-Control-Allow-Methods': 'GET, PUT, POST, DELETE',
-  'Access-Control-Allow-Headers': 'Authorization, Content-Type, If-Match, X-Device-Id',
+  'Access-Control-Allow-Headers': 'Authorization, Content-Type, If-Match, If-None-Match, X-Device-Id',
   'Access-Control-Max-Age': '7200',
 };
 

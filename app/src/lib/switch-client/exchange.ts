@@ -33,7 +33,7 @@ export const DEADLINE_MS = 5000;
 /** What a reverse proxy answers when the switch behind it does not. */
 const GATEWAY_STATUSES = [502, 503, 504];
 
-function headersOf({ body, ifMatch }: Request<unknown>, credentials?: Credentials): Record<string, string> {
+function headersOf({ body, ifMatch, isCreation }: Request<unknown>, credentials?: Credentials): Record<string, string> {
   const headers: Record<string, string> = {};
   if (credentials) {
     const bytes = new TextEncoder().encode(`app:${credentials.password}`);
@@ -44,6 +44,8 @@ function headersOf({ body, ifMatch }: Request<unknown>, credentials?: Credential
     headers['Content-Type'] = 'application/json';
   if (ifMatch)
     headers['If-Match'] = `"${ifMatch}"`;
+  if (isCreation)
+    headers['If-None-Match'] = '*';
   return headers;
 }
 

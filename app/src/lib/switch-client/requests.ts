@@ -17,6 +17,8 @@ export type Request<Value> = {
   answer: z.ZodMiniType<Value>;
   body?: object;
   ifMatch?: string | null;
+  /** Refused if the switch has, or has deleted, the rule. */
+  isCreation?: boolean;
 };
 
 function get<Value>(path: string, answer: z.ZodMiniType<Value>): Request<Value> {
