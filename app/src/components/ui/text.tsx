@@ -11,6 +11,7 @@ const textStyle = tv({
       time: 'font-inter-bold text-[22px] leading-[28px]',
       heading: 'font-inter-bold text-[20px] leading-[26px]',
       header: 'font-inter-semibold text-[17px] leading-[22px]',
+      wheel: 'h-11 text-center font-inter-semibold text-[17px] leading-[44px]',
       strong: 'font-inter-bold text-[16px] leading-[22px]',
       row: 'font-inter-medium text-[15px] leading-[21px]',
       body: 'font-inter text-[14px] leading-[20px]',

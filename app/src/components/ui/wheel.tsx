@@ -1,3 +1,4 @@
+import type { RenderItemContainer } from '@quidone/react-native-wheel-picker';
 import type { ReactElement } from 'react';
 import WheelPicker, { withVirtualized } from '@quidone/react-native-wheel-picker';
 import { memo, useEffect, useState } from 'react';
@@ -12,13 +13,18 @@ export type WheelItem = { value: number; label: string };
 
 type Props = { items: WheelItem[]; value: number; width: number; onChange: (value: number) => void; testID: string };
 
-function renderItem({ item }: { item: WheelItem }): ReactElement {
-  return (
-    <View className="h-11 items-center justify-center">
-      <Text variant="header" allowFontScaling={false}>{item.label}</Text>
-    </View>
-  );
-}
+// The library's own rows tilt in 3D, which makes each one a layer to animate and paint. These are flat.
+const renderRow: RenderItemContainer<WheelItem> = ({ key, item, index, listRef }) => (
+  <Text
+    key={key}
+    variant="wheel"
+    allowFontScaling={false}
+    suppressHighlighting
+    onPress={() => listRef.current?.scrollToIndex({ index, animated: true })}
+  >
+    {item.label}
+  </Text>
+);
 
 function renderOverlay(): null {
   return null;
@@ -33,8 +39,7 @@ const Roller = memo(({ items, value, width, onChange }: RollerProps): ReactEleme
     width={width}
     itemHeight={ROW_HEIGHT}
     windowSize={3}
-    enableScrollByTapOnItem
-    renderItem={renderItem}
+    renderItemContainer={renderRow}
     renderOverlay={renderOverlay}
     onValueChanged={({ item }) => onChange(item.value)}
   />
@@ -58,9 +63,13 @@ export function Wheel({ items, value, width, onChange, testID }: Props): ReactEl
   }
 
   return (
-    <View aria-hidden testID={testID} className="h-44 justify-center overflow-hidden">
+    <View aria-hidden testID={testID} className="h-33 justify-center overflow-hidden">
       <View className="absolute inset-x-0 h-11 rounded-xl bg-fill" />
       <Roller key={shown.generation} items={items} value={shown.value} width={width} onChange={roll} />
+      <View className="pointer-events-none absolute inset-0 justify-between">
+        <View className="h-11 bg-card opacity-40" />
+        <View className="h-11 bg-card opacity-40" />
+      </View>
     </View>
   );
 }

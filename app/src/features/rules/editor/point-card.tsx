@@ -33,7 +33,7 @@ export const PointCard = memo(({ side, point, today, error, onChange, onLeave }:
   const change = (changed: Partial<PointDraft>): void => onChange(side, changed);
   const Fields = point.kind === 'clock' ? ClockFields : SunFields;
   return (
-    <Card role="group" aria-label={title} className="px-3 pt-3 pb-1">
+    <Card role="group" aria-label={title} className="p-3">
       <View className="flex-row items-center justify-between gap-3 pl-1">
         <Text role="heading" variant="header">{title}</Text>
         <PillTabs
@@ -45,7 +45,7 @@ export const PointCard = memo(({ side, point, today, error, onChange, onLeave }:
         />
       </View>
       <Fields side={side} point={point} today={today} onChange={change} onBlur={() => onLeave([side])} />
-      {error !== undefined && <View className="pb-2"><FieldError error={error} /></View>}
+      {error !== undefined && <View className="pt-1"><FieldError error={error} /></View>}
     </Card>
   );
 });
