@@ -38,7 +38,6 @@ export const outputCommandSchema = z.object({
 export type OutputCommand = z.infer<typeof outputCommandSchema>;
 
 export const identitySchema = z.object({ deviceId: z.string().check(z.regex(/^[\w-]{1,64}$/)), protocol: z.int() });
-export type Identity = z.infer<typeof identitySchema>;
 
 export const infoSchema = z.object({
   deviceId: identitySchema.shape.deviceId,
@@ -95,4 +94,3 @@ export const errorAnswerSchema = z.object({
   error: z.object({ code: z.string(), message: z.string() }),
   rule: z.optional(z.nullable(ruleSchema)),
 });
-export type ErrorAnswer = z.infer<typeof errorAnswerSchema>;

@@ -32,7 +32,7 @@ export type WritableStores = Stores & Live & Pick<Shelf, 'isBehind' | 'dismissDa
   keepQueue: (queue: readonly QueuedEdit[]) => void;
 };
 
-export const DEFAULT_SETTINGS: Settings = { pollSeconds: 15, preferRemote: false, crashReporting: false };
+const DEFAULT_SETTINGS: Settings = { pollSeconds: 15, preferRemote: false, crashReporting: false };
 
 function readOwnData(shelf: Shelf): OwnData {
   const switches = shelf.read('switches', 'switches', z.array(savedSwitchSchema).parse) ?? [];

@@ -3,7 +3,7 @@ import type { Damage } from './types';
 import type { Storage } from '@/lib/storage';
 import { createStore } from 'zustand/vanilla';
 
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 
 export type Entry = readonly [key: string, data: unknown];
 

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 const upTo = (min: number, max: number) => fc.integer({ min, max });
 
-export const anyPoint = fc.oneof(
+const anyPoint = fc.oneof(
   upTo(0, 1439).map(minutes => ({ kind: 'clock', clock: clockOfMinutes(minutes) })),
   // Where clocks skip and repeat, and where days meet.
   fc.constantFrom('00:00', '01:30', '02:00', '02:30', '23:59').map(clock => ({ kind: 'clock', clock })),
@@ -12,8 +12,8 @@ export const anyPoint = fc.oneof(
 
 const anyRange = fc.tuple(upTo(1, 60), upTo(0, 60)).map(([min, spread]) => [min, min + spread]);
 export const steadyAction = fc.constant({ type: 'steady' });
-export const fixedAction = fc.record({ type: fc.constant('fixed'), onMin: upTo(1, 90), offMin: upTo(1, 90) });
-export const randomAction = fc.record({ type: fc.constant('random'), onMinMax: anyRange, offMinMax: anyRange });
+const fixedAction = fc.record({ type: fc.constant('fixed'), onMin: upTo(1, 90), offMin: upTo(1, 90) });
+const randomAction = fc.record({ type: fc.constant('random'), onMinMax: anyRange, offMinMax: anyRange });
 
 export function anyRule(action: fc.Arbitrary<object> = fc.oneof(steadyAction, fixedAction, randomAction)) {
   return fc.record({

@@ -10,7 +10,7 @@ export function describeFailure(failure: Failure): string {
   return failure.kind === 'alreadyAdded' ? t('failure.alreadyAdded', { name: failure.name }) : t(`failure.${failure.kind}`);
 }
 
-export function isPasswordFailure({ kind }: Failure): boolean {
+function isPasswordFailure({ kind }: Failure): boolean {
   return kind === 'wrongPassword' || kind === 'needsPassword';
 }
 

@@ -9,7 +9,7 @@ export { AMSTERDAM, rule, TROMSO } from '../../../../switch/src/testing/rules';
 export { settle } from './manual-clock';
 export { draftOf, until } from './test-phone';
 
-export const NOON = '2027-01-06T13:00:00+01:00';
+const NOON = '2027-01-06T13:00:00+01:00';
 /** Only names: `home.wire` leads them to a switch on loopback. */
 export const LOCAL = 'http://lamp.local:8420';
 export const REMOTE = 'https://home.example/lamp';
