@@ -1,5 +1,6 @@
 import type { Info, Location, OutputCommand, Rule, RuleBody, RuleList, State } from '@light-timer/protocol';
 import type { Hardware } from './hardware/types';
+import type { Conditions } from './rule-versions';
 import type { Store } from './storage/store';
 import type { Place } from './zones/place';
 import { isDeepStrictEqual } from 'node:util';
@@ -8,7 +9,6 @@ import { Lamp } from './lamp';
 import { BoundedMap } from './lib/bounded-map';
 import { Refusal } from './lib/errors';
 import { createQueue } from './lib/queue';
-import type { Conditions } from './rule-versions';
 import { assertNew, assertUnchanged, holdsAlready, stampRule } from './rule-versions';
 import { outlookAt } from './schedule/override';
 import { Schedule } from './schedule/schedule';
