@@ -104,3 +104,23 @@ test('an overlap in another season, past midnight, is named and still saves', as
   await app.press('Save');
   await expect.poll(lamp.rules).toHaveLength(5);
 });
+
+test('a wheel follows a finger, and comes to rest on the value that it reports', async ({ app, openPorch }) => {
+  await openPorch();
+  await newRule(app);
+  const wheel = app.page.getByTestId('start-offsets');
+  await expect(wheel.getByText('+1', { exact: true })).toBeVisible();
+  const { x, y, height } = await wheel.boundingBox();
+  const devtools = await app.page.context().newCDPSession(app.page);
+  const touch = (type, touchPoints) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', [{ x: x + 40, y: y + 120 }]);
+  for (let moved = 20; moved <= 200; moved += 20)
+    await touch('touchMove', [{ x: x + 40, y: y + 120 - moved }]);
+  await touch('touchEnd', []);
+
+  await expect(app.preview).toContainText(/Sunset 16:46 \+ \d+ min/);
+  await expect(async () => {
+    const row = await wheel.getByText(`+${await app.field('Start offset in minutes').inputValue()}`, { exact: true }).boundingBox();
+    expect(Math.abs(row.y + row.height / 2 - (y + height / 2))).toBeLessThan(2);
+  }).toPass();
+});

@@ -20,6 +20,7 @@ const renderRow: RenderItemContainer<WheelItem> = ({ key, item, index, listRef }
     variant="wheel"
     allowFontScaling={false}
     suppressHighlighting
+    className="web:snap-center"
     onPress={() => listRef.current?.scrollToIndex({ index, animated: true })}
   >
     {item.label}
@@ -62,8 +63,9 @@ export function Wheel({ items, value, width, onChange, testID }: Props): ReactEl
     onChange(rolled);
   }
 
+  // Phones snap to rows by themselves; a browser needs the snap classes.
   return (
-    <View aria-hidden testID={testID} className="h-33 justify-center overflow-hidden">
+    <View aria-hidden testID={testID} className="h-33 justify-center overflow-hidden web:**:snap-y web:**:snap-mandatory">
       <View className="absolute inset-x-0 h-11 rounded-xl bg-fill" />
       <Roller key={shown.generation} items={items} value={shown.value} width={width} onChange={roll} />
       <View className="pointer-events-none absolute inset-0 justify-between">
