@@ -1,3 +1,5 @@
+import { rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { expect, nextPoll, passTime, recordCalls, test } from './support/fixtures';
 import { rule } from './support/samples';
 
@@ -121,3 +123,22 @@ for (const [choice, end] of [['Keep mine', '21:00'], ['Keep the switch’s', '22
     expect(await lamp.rules()).toMatchObject([{ end: { clock: end } }]);
   });
 }
+
+test('an edit that the switch\'s disk refuses shows the problem, and after ten attempts Retry and Discard', async ({ app, openPorch }) => {
+  const lamp = await openPorch();
+  const rulesFolder = join(lamp.dataDir, 'rules');
+  await rm(rulesFolder, { recursive: true, force: true });
+  await writeFile(rulesFolder, '');
+  await app.press('Add Rule');
+  await app.setPoint('Start', '18:00');
+  await app.press('Save');
+  await expect(app.ruleRows).toContainText(['Waiting, not yet on the switch']);
+  for (let attempt = 2; attempt <= 10; attempt++)
+    await nextPoll(app);
+  await expect(app.ruleRows).toContainText(['Not saved on the switch']);
+  const [problem] = (await lamp.api('GET', 'state')).body.problems;
+  await expect(app.text(problem).first()).toBeVisible();
+  await expect(app.button('Retry')).toBeEnabled();
+  await app.press('Discard');
+  await expect(app.text('No rules yet')).toBeVisible();
+});

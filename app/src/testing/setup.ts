@@ -31,6 +31,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
 
+// There are no native views for a sheet to find its scrolling part among.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 // A sheet neither opens nor closes until it knows its size.
 jest.mock('@gorhom/bottom-sheet/src/hooks/useAnimatedLayout', () => ({
   useAnimatedLayout: () => jest.requireActual('react-native-reanimated').useSharedValue({
