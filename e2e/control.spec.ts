@@ -76,6 +76,17 @@ test.describe('after the switch\'s password changed', () => {
     await expect(app.group('Porch')).toContainText('Online');
   });
 
+  test('a group command leads there too, but only the first time', async ({ app, start }) => {
+    await changePassword(app, start);
+    await app.addGroup('Outside', ['Porch']);
+    await app.toggle('Outside').click();
+    await expect(app.heading('Edit Switch')).toBeVisible();
+    await app.press('Back');
+    await app.press('Retry');
+    await expect(app.text('0 of 1 switched')).toBeVisible();
+    await expect(app.heading('Edit Switch')).toBeHidden();
+  });
+
   test('a poll marks the row, which leads there', async ({ app, start }) => {
     await changePassword(app, start);
     await nextPoll(app);

@@ -3,6 +3,7 @@ import type { Group, GroupRun } from '@/stores/types';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { isOn } from '@/features/switches/describe-status';
+import { reportFailure } from '@/features/switches/report-failure';
 import { useIsConnected } from '@/features/switches/use-switch';
 import { haptics } from '@/lib/haptics';
 import { t } from '@/lib/i18n';
@@ -46,7 +47,17 @@ export function useGroupControl({ id, memberIds }: Group): GroupControl {
   const run = useStore(groupRuns, runs => runs[id]);
   const isConnected = useIsConnected();
 
-  const feelOutcome = (): void => tallyRun(stores.groupRuns.getState()[id]).failed > 0 ? haptics.failure() : haptics.success();
+  async function command(send: () => Promise<void>): Promise<void> {
+    const before = stores.status.getState();
+    await send();
+    const after = stores.status.getState();
+    haptics[tallyRun(stores.groupRuns.getState()[id]).failed > 0 ? 'failure' : 'success']();
+    // Only when it is news, or one such member would take over every command to its group.
+    const refused = memberIds.find(member => after[member]?.reach === 'wrongPassword' && before[member]?.reach !== 'wrongPassword');
+    if (refused !== undefined)
+      reportFailure({ kind: 'wrongPassword' }, refused);
+  }
+
   const members = t('groups.members', { count: memberIds.length });
   return {
     onCount,
@@ -57,7 +68,7 @@ export function useGroupControl({ id, memberIds }: Group): GroupControl {
     run,
     tally: tallyRun(run),
     canSwitch: isConnected && memberIds.length > 0,
-    switchAll: output => void sync.switchGroup(id, output).then(feelOutcome),
-    retry: () => void sync.retryGroup(id).then(feelOutcome),
+    switchAll: output => void command(() => sync.switchGroup(id, output)),
+    retry: () => void command(() => sync.retryGroup(id)),
   };
 }
