@@ -124,3 +124,13 @@ test('a wheel follows a finger, and comes to rest on the value that it reports',
     expect(Math.abs(row.y + row.height / 2 - (y + height / 2))).toBeLessThan(2);
   }).toPass();
 });
+
+test('a wheel that scrolls without the user changes nothing', async ({ app, openPorch }) => {
+  await openPorch();
+  await newRule(app);
+  const wheel = app.page.getByTestId('end-hours');
+  await expect(wheel.getByText('22')).toBeVisible();
+  await wheel.evaluate(element => element.querySelectorAll('div').forEach(part => part.scrollTo(0, 0)));
+  await expect(wheel.getByText('23')).toBeInViewport({ ratio: 0.9 });
+  await expect(app.field('End time')).toHaveValue('23:00');
+});
